@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PhotoSource } from '@/lib/domain/types';
+import type { PhotoSource, Timestamp } from '@/lib/domain/types';
 import type { Database } from '@/lib/storage/Database';
 
 export interface Clock {
@@ -31,6 +31,17 @@ export interface PhotoStore {
   deletePhoto(fileName: string): Promise<void>;
   /** Empties the memory and disk caches of displayed images. */
   clearImageCache(): Promise<void>;
+}
+
+export type PhotoOrigin = 'camera' | 'library';
+
+export interface PhotoPicker {
+  /**
+   * Opens the system picker and returns the URI of a temporary, resized JPEG, or null if the user
+   * cancels. `camera` needs the camera permission. Rejects with `invalid_photo` for a bad file.
+   */
+  pickPhoto(origin: PhotoOrigin): Promise<string | null>;
+  deleteTemporaryFile(uri: string): void;
 }
 
 export interface Connectivity {
@@ -70,11 +81,67 @@ export interface QrScannerProps {
   onScan(text: string): void;
 }
 
-export interface Camera {
-  getPermission(): Promise<'granted' | 'denied' | 'undetermined'>;
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface PermissionGate {
+  getPermission(): Promise<PermissionStatus>;
+  /** Shows the system prompt if the OS still allows it. Returns whether permission is granted. */
   requestPermission(): Promise<boolean>;
+}
+
+export interface Camera extends PermissionGate {
   /** A camera preview that fills its parent and reports each QR code it sees. */
   QrScanner: ComponentType<QrScannerProps>;
+}
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  channel: 'draws' | 'reminders';
+  title: string;
+  body: string;
+  /** The group that a tap opens. */
+  groupId: string;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  fireAt: Timestamp;
+}
+
+export interface Notifications extends PermissionGate {
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** Cancels every pending notification, then schedules `notifications`. */
+  replaceSchedule(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Reports each tap once, the one that launched the app included. Returns the unsubscriber. */
+  subscribeToTaps(listener: (groupId: string) => void): () => void;
+}
+
+export interface PushGateway {
+  /** Requests notification permission. Returns an opaque token, or null if it is denied. */
+  register(): Promise<string | null>;
+  /** Shows the "names drawn" notification, which never contains a match. */
+  notifyDrawn(groupId: string): Promise<void>;
+}
+
+export interface BackgroundTask {
+  /** Call once from the entry point: the OS may run `handler` without mounting any view. */
+  defineTask(handler: () => Promise<void>): void;
+  /** Sets whether the OS runs the task periodically while the app is closed. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface ReviewPrompt {
+  isAvailable(): Promise<boolean>;
+  /** The OS decides whether its prompt appears and does not report that decision. */
+  requestReview(): Promise<void>;
+  /** The app's store page, if one is configured. */
+  storeUrl: string | null;
+}
+
+export interface SystemLinks {
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
 }
 
 /** Every device capability that the app uses. The entry point passes it to `App`. */
@@ -84,11 +151,17 @@ export interface Services {
   random: RandomSource;
   secretStore: SecretStore;
   photoStore: PhotoStore;
+  photoPicker: PhotoPicker;
   connectivity: Connectivity;
   server: ServerTransport;
   shareSheet: ShareSheet;
   screenPrivacy: ScreenPrivacy;
   camera: Camera;
+  notifications: Notifications;
+  pushGateway: PushGateway;
+  backgroundTask: BackgroundTask;
+  reviewPrompt: ReviewPrompt;
+  systemLinks: SystemLinks;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** The ISO 4217 code of the phone's region, if it has one. */
   regionCurrency: string | null;
