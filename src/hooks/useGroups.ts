@@ -1,0 +1,28 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Group } from '@/lib/domain/types';
+
+import { queryKeys } from './queryKeys';
+import { useRepositories } from './useServices';
+
+export function useGroups(): UseQueryResult<Group[]> {
+  const { groups } = useRepositories();
+  return useQuery({
+    queryKey: queryKeys.groupList(),
+    queryFn: () => groups.listGroups(),
+    staleTime: Infinity,
+  });
+}
+
+/** `data` is null for a group that was deleted or has expired. */
+export function useGroup(groupId: string): UseQueryResult<Group | null> {
+  const { groups } = useRepositories();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: queryKeys.group(groupId),
+    queryFn: () => groups.getGroup(groupId),
+    placeholderData: () =>
+      queryClient.getQueryData<Group[]>(queryKeys.groupList())?.find(({ id }) => id === groupId),
+    staleTime: Infinity,
+  });
+}

@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo } from 'react';
+
+import { useGroupSync } from '@/hooks/useGroupSync';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { usePalette } from '@/ui/theme';
+
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootNavigator(): ReactElement {
+  useGroupSync();
+  const { background } = usePalette();
+  const theme = useMemo<Theme>(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  return (
+    <NavigationContainer theme={theme}>
+      <StatusBar style="auto" />
+      {/* No route uses a modal presentation: iOS cannot show a root-level sheet over one. */}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
