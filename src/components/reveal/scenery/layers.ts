@@ -1,0 +1,102 @@
+import type { NonEmptyList, Range } from '../sampling';
+import type { ShapeName } from '../shapes';
+
+type Colors = NonEmptyList<string>;
+
+/** Sizes are in points and counts are for a 390 x 844 screen; `SceneLayout` scales both. */
+interface LayerFields {
+  /** Motionless dots, drawn as one path. */
+  dust: { color: string; count: number };
+  particles: {
+    shape: ShapeName | 'bokeh' | 'ember';
+    motion: 'fall' | 'rise' | 'twinkle' | 'float';
+    colors: Colors;
+    count: number;
+    size: Range;
+    opacity: Range;
+  };
+  aurora: { colors: Colors; opacity: number };
+  stripes: { color: string; opacity: number };
+  moon: { color: string };
+  shootingStar: { color: string };
+  baubles: { colors: NonEmptyList<readonly [light: string, dark: string]>; threadColor: string };
+  stringLights: { colors: Colors; wireColor: string };
+  peppermints: { colors: Colors; baseColor: string };
+  flames: { colors: Colors; glowColor: string };
+  mountains: { color: string; snowColor: string; height: number };
+  hill: {
+    color: string;
+    height: number;
+    /** Shifts the ridge's wave, in radians. */
+    phase: number;
+    props?: { kind: 'pines' | 'houses' | 'canes'; color: string; detailColor: string };
+  };
+}
+
+export type SceneryLayer<Kind extends keyof LayerFields = keyof LayerFields> = {
+  [Key in Kind]: { kind: Key } & LayerFields[Key];
+}[Kind];
+
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export type SceneryVariant = 'screen' | 'banner';
+
+export interface SceneLayout {
+  variant: SceneryVariant;
+  width: number;
+  height: number;
+  /** Multiplies a layer's sizes. */
+  scale: number;
+  /** Multiplies a layer's counts. At most 1, which bounds the number of animated views. */
+  density: number;
+  /** Where ornaments may be drawn. In a banner it excludes the text, the buttons and the gift. */
+  openArea: Frame;
+}
+
+export interface LayerProps<Kind extends keyof LayerFields> {
+  layer: SceneryLayer<Kind>;
+  layout: SceneLayout;
+}
+
+const REFERENCE_WIDTH = 390;
+const REFERENCE_HEIGHT = 844;
+/** A banner at least this high is a screen header, with buttons in its top corners. */
+const MIN_HEADER_HEIGHT = 150;
+const HEADER_BUTTON_INSET = 76;
+const CARD_GIFT_INSET = 100;
+
+export function createSceneLayout(
+  variant: SceneryVariant,
+  width: number,
+  height: number,
+): SceneLayout {
+  const size = { variant, width, height };
+  if (variant === 'screen') {
+    const scale = Math.min(1.2, Math.max(0.26, Math.min(width / REFERENCE_WIDTH, height / 760)));
+    const density = (width * height) / (REFERENCE_WIDTH * REFERENCE_HEIGHT * scale ** 2);
+    return {
+      ...size,
+      scale,
+      density: Math.min(1, density),
+      openArea: { x: 0, y: 0, width, height },
+    };
+  }
+  if (height >= MIN_HEADER_HEIGHT) {
+    const x = HEADER_BUTTON_INSET;
+    const openArea = { x, y: height * 0.06, width: width - 2 * x, height: height * 0.42 };
+    return { ...size, scale: 0.85, density: 1, openArea };
+  }
+  const x = width * 0.5;
+  const openArea = {
+    x,
+    y: 6,
+    width: Math.max(0, width - x - CARD_GIFT_INSET),
+    height: height - 12,
+  };
+  return { ...size, scale: 0.6, density: 0.6, openArea };
+}
