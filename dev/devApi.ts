@@ -1,0 +1,15 @@
+import type { Services } from '@/lib/device/Services';
+import type { Repositories } from '@/lib/groups/GroupRepository';
+
+import type { StandInControls } from './standIns/createStandIns';
+
+/** What the dev entry exposes to end-to-end tests and to the browser's console. */
+export interface DevApi {
+  services: Services;
+  repositories: Repositories;
+  controls: StandInControls;
+}
+
+declare global {
+  var giftwinkDev: DevApi;
+}

@@ -1,0 +1,62 @@
+import type { Services } from '@/lib/device/Services';
+import { getRepositories } from '@/lib/groups/getRepositories';
+import { createTaskQueue } from '@/lib/storage/createTaskQueue';
+
+import { announceDraws, isJoinedGroup } from './announceDraws';
+import { registerPushTokens, requestReminderPermission } from './requestPermissions';
+import { scheduleReminders } from './scheduleReminders';
+
+interface NotificationSync {
+  /** Brings reminders, draw announcements and the background task in step with stored groups. */
+  syncNotifications(): Promise<void>;
+  /** Shows the permission prompt if a new group or claim calls for it. Foreground only. */
+  requestPermissions(): Promise<void>;
+}
+
+function createNotificationSync(services: Services): NotificationSync {
+  const { groups, memberships } = getRepositories(services);
+  // Separate queues: an unanswered prompt or a slow request must not delay a cancellation.
+  const enqueueSync = createTaskQueue();
+  const enqueueRequest = createTaskQueue();
+
+  function syncNotifications(): Promise<void> {
+    return enqueueSync(async () => {
+      const storedGroups = await groups.listGroups();
+      const results = await Promise.allSettled([
+        announceDraws(services, storedGroups),
+        scheduleReminders(services, storedGroups),
+        services.backgroundTask.setEnabled(storedGroups.some(isJoinedGroup)),
+      ]);
+      const failure = results.find((result) => result.status === 'rejected');
+      if (failure) throw failure.reason;
+    });
+  }
+
+  function requestPermissions(): Promise<void> {
+    return enqueueRequest(async () => {
+      const storedGroups = await groups.listGroups();
+      const previousPermission = await services.notifications.getPermission();
+      await requestReminderPermission(services, storedGroups);
+      await registerPushTokens(services, memberships, storedGroups);
+      const permission = await services.notifications.getPermission();
+      if (permission !== previousPermission) await syncNotifications();
+    });
+  }
+
+  return { syncNotifications, requestPermissions };
+}
+
+const syncsByServices = new WeakMap<Services, NotificationSync>();
+
+/** Returns the one instance that the views and the background task share. */
+export function getNotificationSync(services: Services): NotificationSync {
+  const sync = syncsByServices.get(services) ?? createNotificationSync(services);
+  syncsByServices.set(services, sync);
+  return sync;
+}
+
+/** The background task: refetches the groups and announces any new draw. */
+export async function checkForDraws(services: Services): Promise<void> {
+  await getRepositories(services).sync.syncGroups();
+  await getNotificationSync(services).syncNotifications();
+}
