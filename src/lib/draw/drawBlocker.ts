@@ -1,18 +1,20 @@
 import { MIN_PARTICIPANT_COUNT } from '@/lib/domain/limits';
-import type { Group } from '@/lib/domain/types';
+import type { Group, Participant } from '@/lib/domain/types';
 
-import { createDrawGraph } from './drawGraph';
-import { findMatching } from './matching';
+import { isDrawPossible } from './matching';
 
 export type DrawBlocker = 'tooFewParticipants' | 'impossible' | 'unclaimedParticipants';
 
+/** Returns the participants who have yet to join. A single-mode group has none. */
+export function getUnclaimedParticipants({ mode, participants }: Group): Participant[] {
+  return mode === 'multi' ? participants.filter(({ isClaimed }) => !isClaimed) : [];
+}
+
 /** Returns the first reason that `group` is not ready for its draw, or null if it is ready. */
-export function getDrawBlocker({ mode, participants, exclusions }: Group): DrawBlocker | null {
+export function getDrawBlocker(group: Group): DrawBlocker | null {
+  const { participants, exclusions } = group;
   if (participants.length < MIN_PARTICIPANT_COUNT) return 'tooFewParticipants';
-  const graph = createDrawGraph({ participantIds: participants.map(({ id }) => id), exclusions });
-  if (findMatching(graph).conflicts.length > 0) return 'impossible';
-  if (mode === 'multi' && participants.some(({ isClaimed }) => !isClaimed)) {
-    return 'unclaimedParticipants';
-  }
-  return null;
+  const participantIds = participants.map(({ id }) => id);
+  if (!isDrawPossible({ participantIds, exclusions })) return 'impossible';
+  return getUnclaimedParticipants(group).length > 0 ? 'unclaimedParticipants' : null;
 }

@@ -1,9 +1,9 @@
-import type { DrawGraph } from './drawGraph';
+import { createDrawGraph, type DrawConstraints, type DrawGraph } from './drawGraph';
 
 const UNASSIGNED = -1;
 
 /** Givers who violate Hall's condition: they outnumber their allowed receivers by one. */
-export interface Conflict {
+interface Conflict {
   unmatchedGiver: number;
   /** In ascending order of allowed receiver count. Includes `unmatchedGiver`. */
   givers: number[];
@@ -66,4 +66,13 @@ export function findMatching(graph: DrawGraph): Matching {
     }
   }
   return { giverByReceiver, conflicts };
+}
+
+/** Returns every receiver that at least one giver of `conflict` is allowed. */
+export function getConflictReceivers(graph: DrawGraph, conflict: Conflict): Set<number> {
+  return new Set(conflict.givers.flatMap((giver) => graph.allowedReceivers[giver]!));
+}
+
+export function isDrawPossible(constraints: DrawConstraints): boolean {
+  return findMatching(createDrawGraph(constraints)).conflicts.length === 0;
 }
