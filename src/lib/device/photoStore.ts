@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import type { PhotoStore } from './Services';
 
-/** plugins/withBackupExclusions.js names this directory too. */
+/** plugins/withPhotoBackupExclusion.js names this directory too. */
 const PHOTO_DIRECTORY_NAME = 'photos';
 
 function getPhotoDirectory(): Directory {
