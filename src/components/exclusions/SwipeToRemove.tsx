@@ -39,6 +39,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
     <ReanimatedSwipeable
       ref={swipeable}
       rightThreshold={REMOVAL_DISTANCE}
+      // A drag to the right is left to the navigator's back gesture.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       overshootRight={false}
       renderRightActions={renderBackdrop}
       onSwipeableWillOpen={removeRow}

@@ -1,0 +1,103 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Scenery } from '@/components/reveal/Scenery';
+import type { Group } from '@/lib/domain/types';
+import { useAppNavigation } from '@/navigation/routes';
+import { Button } from '@/ui/Button';
+import { playSuccessHaptic } from '@/ui/haptics';
+import { IconButton } from '@/ui/IconButton';
+import { FADE_IN } from '@/ui/motion';
+import { Text } from '@/ui/Text';
+
+import { DrawAnimation } from './DrawAnimation';
+import { TIMELINE_DURATION_MS } from './drawTimeline';
+
+const REDUCED_MOTION_DURATION_MS = 800;
+const COMPLETE_TITLE = 'Names are drawn';
+
+function NextStepButton({ group }: { group: Group }): ReactElement {
+  const navigation = useAppNavigation();
+  const {
+    id: groupId,
+    mode,
+    viewer: { participantId },
+  } = group;
+  if (mode === 'single') {
+    return (
+      <Button
+        variant="light"
+        label="Pass the phone"
+        onPress={() => navigation.replace('PassThePhone', { groupId })}
+      />
+    );
+  }
+  if (participantId !== null) {
+    return (
+      <Button
+        variant="light"
+        label="Open my gift"
+        onPress={() => navigation.replace('Reveal', { groupId, participantId })}
+      />
+    );
+  }
+  return <Button variant="light" label="Done" onPress={() => navigation.goBack()} />;
+}
+
+/** Plays the draw animation, and completes when it has ended and `isDrawn` is true. */
+export function DrawProgress({ group, isDrawn }: { group: Group; isDrawn: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TIMELINE_DURATION_MS;
+  const [hasAnimationEnded, setHasAnimationEnded] = useState(false);
+  const isComplete = isDrawn && hasAnimationEnded;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasAnimationEnded(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
+  useEffect(() => {
+    if (!isComplete) return;
+    playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility(COMPLETE_TITLE);
+  }, [isComplete]);
+
+  const nextStep =
+    group.mode === 'single'
+      ? 'Now take turns to open your gifts.'
+      : 'Everyone opens theirs on their own phone.';
+  return (
+    <View
+      className="flex-1 px-5"
+      style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }}
+    >
+      <StatusBar style="light" />
+      <Scenery styleId={group.revealStyle} variant="screen" isAnimated />
+      <IconButton variant="glass" icon="close" label="Close" onPress={() => navigation.goBack()} />
+      <Animated.View key={String(isComplete)} entering={FADE_IN}>
+        <Text role="heading" variant="title" color="white" className="text-center">
+          {isComplete ? COMPLETE_TITLE : 'Drawing names…'}
+        </Text>
+        <Text color="white" className="text-center">
+          {isComplete ? nextStep : 'No peeking.'}
+        </Text>
+      </Animated.View>
+      <DrawAnimation
+        participants={group.participants}
+        styleId={group.revealStyle}
+        isComplete={isComplete}
+      />
+      <View className="min-h-[52px]">
+        {isComplete && (
+          <Animated.View entering={FADE_IN}>
+            <NextStepButton group={group} />
+          </Animated.View>
+        )}
+      </View>
+    </View>
+  );
+}
