@@ -4,6 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 
 import { useGroupSync } from '@/hooks/useGroupSync';
+import { DrawScreen } from '@/screens/DrawScreen';
+import { ExclusionPickerScreen } from '@/screens/ExclusionPickerScreen';
+import { ExclusionsScreen } from '@/screens/ExclusionsScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { usePalette } from '@/ui/theme';
 
@@ -25,6 +28,9 @@ export function RootNavigator(): ReactElement {
       {/* No route uses a modal presentation: iOS cannot show a root-level sheet over one. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Exclusions" component={ExclusionsScreen} />
+        <Stack.Screen name="ExclusionPicker" component={ExclusionPickerScreen} />
+        <Stack.Screen name="Draw" component={DrawScreen} options={{ animation: 'fade' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );
