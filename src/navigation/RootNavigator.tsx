@@ -8,6 +8,8 @@ import { DrawScreen } from '@/screens/DrawScreen';
 import { ExclusionPickerScreen } from '@/screens/ExclusionPickerScreen';
 import { ExclusionsScreen } from '@/screens/ExclusionsScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { PassThePhoneScreen } from '@/screens/PassThePhoneScreen';
+import { RevealScreen } from '@/screens/RevealScreen';
 import { usePalette } from '@/ui/theme';
 
 import type { RouteParams } from './routes';
@@ -31,6 +33,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Exclusions" component={ExclusionsScreen} />
         <Stack.Screen name="ExclusionPicker" component={ExclusionPickerScreen} />
         <Stack.Screen name="Draw" component={DrawScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="PassThePhone" component={PassThePhoneScreen} />
+        <Stack.Screen name="Reveal" component={RevealScreen} options={{ animation: 'fade' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

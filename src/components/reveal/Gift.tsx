@@ -95,16 +95,13 @@ export function GiftBox({ wrap }: WrapProps): ReactNode {
   );
 }
 
-export function GiftLid({ wrap }: WrapProps): ReactNode {
+export function GiftBow({ wrap }: WrapProps): ReactNode {
   const gradientId = useId();
   return (
     <>
       <Defs>
         <DiagonalGradient id={gradientId} colors={wrap.ribbon} />
       </Defs>
-      <Rect x={26} y={66} width={148} height={33} rx={10} fill={wrap.lid} />
-      <Rect x={33} y={70} width={134} height={4} rx={2} fill={highlight} fillOpacity={0.25} />
-      <Rect x={85} y={66} width={30} height={33} fill={wrap.ribbon[0]} />
       {[1, -1].map((direction) => (
         <G key={direction} transform={`translate(100 64) scale(${direction} 1)`}>
           <Path d="M2 0C16 2 28 10 36 24L26 23L22 32C18 20 10 10 0 6Z" fill={wrap.ribbon[1]} />
@@ -126,7 +123,18 @@ export function GiftLid({ wrap }: WrapProps): ReactNode {
   );
 }
 
-/** The coordinate space of `GiftBox` and `GiftLid`. */
+export function GiftLid({ wrap }: WrapProps): ReactNode {
+  return (
+    <>
+      <Rect x={26} y={66} width={148} height={33} rx={10} fill={wrap.lid} />
+      <Rect x={33} y={70} width={134} height={4} rx={2} fill={highlight} fillOpacity={0.25} />
+      <Rect x={85} y={66} width={30} height={33} fill={wrap.ribbon[0]} />
+      <GiftBow wrap={wrap} />
+    </>
+  );
+}
+
+/** The coordinate space of `GiftBox`, `GiftLid` and `GiftBow`. */
 export function GiftCanvas({ size, children }: { size: number; children: ReactNode }): ReactNode {
   return (
     <View aria-hidden>

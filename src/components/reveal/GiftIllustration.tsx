@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { usePalette } from '@/ui/theme';
 
 import { Gift, WrappedGift } from './Gift';
-import { createOscillation, FLOAT_ANIMATION, TWINKLE_KEYFRAMES } from './loopAnimation';
+import { FLOAT_ANIMATION } from './loopAnimation';
 import { Motion } from './Motion';
 import { BRAND_GIFT_WRAP, REVEAL_STYLES } from './revealStyles';
-import { ShapePath } from './ShapePath';
+import { Sparkles } from './Sparkles';
 
-/** Positions and sizes are fractions of the illustration's size. */
 const SPARKLES = [
   { x: 0.11, y: 0.2, size: 0.09, color: BRAND_GIFT_WRAP.ribbon[1] },
   { x: 0.73, y: 0.11, size: 0.055, color: BRAND_GIFT_WRAP.ribbon[1] },
@@ -39,17 +37,7 @@ export function GiftIllustration({ size }: { size: number }): ReactNode {
       <Motion animation={FLOAT_ANIMATION} style={getPosition(0.19, 0.19)}>
         <WrappedGift wrap={BRAND_GIFT_WRAP} size={size * 0.62} />
       </Motion>
-      {SPARKLES.map((sparkle, index) => (
-        <Motion
-          key={index}
-          animation={createOscillation(TWINKLE_KEYFRAMES, 1500, index * 0.27)}
-          style={getPosition(sparkle.x, sparkle.y)}
-        >
-          <Svg width={sparkle.size * size} height={sparkle.size * size} viewBox="0 0 20 20">
-            <ShapePath shape="sparkle" color={sparkle.color} centerX={10} centerY={10} size={20} />
-          </Svg>
-        </Motion>
-      ))}
+      <Sparkles sparkles={SPARKLES} size={size} />
     </View>
   );
 }

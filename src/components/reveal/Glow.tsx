@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 interface GlowGradientProps {
   id: string;
@@ -34,5 +34,17 @@ export function Glow({ centerX, centerY, radius, color, opacity }: GlowProps): R
       <GlowGradient id={gradientId} color={color} opacity={opacity} />
       <Circle cx={centerX} cy={centerY} r={radius} fill={`url(#${gradientId})`} />
     </>
+  );
+}
+
+/** A `Glow` in an `Svg` of its own, `size` wide and high. */
+export function GlowDisc({
+  size,
+  ...paint
+}: Omit<GlowGradientProps, 'id'> & { size: number }): ReactNode {
+  return (
+    <Svg width={size} height={size}>
+      <Glow centerX={size / 2} centerY={size / 2} radius={size / 2} {...paint} />
+    </Svg>
   );
 }

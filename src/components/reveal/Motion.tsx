@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { type CSSAnimationKeyframes, useReducedMotion } from 'react-native-reanimated';
 
-import type { LoopAnimation } from './loopAnimation';
+/** Style properties of a Reanimated CSS animation, which runs without any JavaScript a frame. */
+export interface KeyframeAnimation {
+  animationName: CSSAnimationKeyframes;
+  animationDuration: number;
+  animationDelay: number;
+  animationTimingFunction: 'linear' | 'ease-out' | 'ease-in-out';
+  animationIterationCount?: 'infinite';
+  animationFillMode?: 'backwards';
+  animationDirection?: 'alternate';
+}
 
 interface MotionProps {
-  animation: LoopAnimation;
+  animation: KeyframeAnimation;
   style?: ViewStyle;
   children?: ReactNode;
 }

@@ -37,7 +37,7 @@ const LAYER_COMPONENTS: { [Kind in LayerKind]: (props: LayerProps<Kind>) => Reac
 };
 
 /** The lightest color starts low, so that white text above it keeps its contrast. */
-const SCREEN_GRADIENT_LOCATIONS = [0, 0.72, 1] as const;
+const SCREEN_GRADIENT_LOCATIONS = [0, 0.78, 1] as const;
 
 function Layer<Kind extends LayerKind>(props: LayerProps<Kind>): ReactNode {
   const LayerComponent: (props: LayerProps<Kind>) => ReactNode = LAYER_COMPONENTS[props.layer.kind];

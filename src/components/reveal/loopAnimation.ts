@@ -1,21 +1,13 @@
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
-/** Style properties of a Reanimated CSS animation, which runs without any JavaScript a frame. */
-export interface LoopAnimation {
-  animationName: CSSAnimationKeyframes;
-  animationDuration: number;
-  animationDelay: number;
-  animationIterationCount: 'infinite';
-  animationTimingFunction: 'linear' | 'ease-in-out';
-  animationDirection?: 'alternate';
-}
+import type { KeyframeAnimation } from './Motion';
 
 /** Repeats `keyframes` at constant speed, starting at the fraction `phase` of the cycle. */
 export function createLoop(
   keyframes: CSSAnimationKeyframes,
   durationMs: number,
   phase = 0,
-): LoopAnimation {
+): KeyframeAnimation {
   return {
     animationName: keyframes,
     animationDuration: Math.round(durationMs),
@@ -30,7 +22,7 @@ export function createOscillation(
   keyframes: CSSAnimationKeyframes,
   durationMs: number,
   phase = 0,
-): LoopAnimation {
+): KeyframeAnimation {
   return {
     ...createLoop(keyframes, durationMs, phase * 2),
     animationDirection: 'alternate',

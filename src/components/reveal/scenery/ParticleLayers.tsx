@@ -2,12 +2,8 @@ import { useId, type ReactNode } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { Glow } from '../Glow';
-import {
-  createLoop,
-  createOscillation,
-  type LoopAnimation,
-  TWINKLE_KEYFRAMES,
-} from '../loopAnimation';
+import { createLoop, createOscillation, TWINKLE_KEYFRAMES } from '../loopAnimation';
+import type { KeyframeAnimation } from '../Motion';
 import { createIndexes, getCyclicItem, sampleRange } from '../sampling';
 import { ShapePath } from '../ShapePath';
 import type { LayerProps, SceneLayout, SceneryLayer } from './layers';
@@ -73,7 +69,7 @@ function createParticleAnimation(
   { variant, height, scale }: SceneLayout,
   index: number,
   y: number,
-): LoopAnimation {
+): KeyframeAnimation {
   const phase = sampleRange(index, 'phase');
   const slowness = sampleRange(index, 'speed', [1, 1.7]);
   const sway = (index % 2 === 0 ? 22 : -22) * scale;

@@ -2,14 +2,14 @@ import { createContext, use, type ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
 
-import type { LoopAnimation } from '../loopAnimation';
+import type { KeyframeAnimation } from '../Motion';
 import type { Frame } from './layers';
 
 /** True: each sprite is a view of its own. False: all sprites are groups of one parent `Svg`. */
 export const IsAnimatedContext = createContext(false);
 
 interface SpriteProps extends Frame {
-  animation?: LoopAnimation;
+  animation?: KeyframeAnimation;
   /** SVG elements, in coordinates relative to the sprite's top left corner. */
   children: ReactNode;
 }
