@@ -10,6 +10,7 @@ import { ExclusionsScreen } from '@/screens/ExclusionsScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { PassThePhoneScreen } from '@/screens/PassThePhoneScreen';
 import { RevealScreen } from '@/screens/RevealScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { usePalette } from '@/ui/theme';
 
 import type { RouteParams } from './routes';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Draw" component={DrawScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="PassThePhone" component={PassThePhoneScreen} />
         <Stack.Screen name="Reveal" component={RevealScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
