@@ -15,6 +15,7 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserPhotoStore } from './standIns/browserPhotoStore';
 import { createStandIns } from './standIns/createStandIns';
 import { deliverDueNotifications } from './standIns/notifications';
+import { presentNotifications } from './standIns/presentNotifications';
 import { createStandInStore, type StandInStore } from './standIns/standInState';
 
 const STATE_KEY = 'giftwink.standIns';
@@ -55,6 +56,7 @@ export function createBrowserServices(): Services {
     regionCurrency: null,
   };
 
+  presentNotifications(store);
   setInterval(() => deliverDueNotifications(store), DELIVERY_INTERVAL_MS);
   globalThis.giftwinkDev = {
     services,

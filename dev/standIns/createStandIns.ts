@@ -57,9 +57,9 @@ function createReviewPrompt({ getState, setState }: StandInStore): ReviewPrompt 
 function withRecordedCalls(gateway: PushGateway, store: StandInStore): PushGateway {
   return {
     ...gateway,
-    notifyDrawn(groupId) {
+    notifyDrawn(groupId, details) {
       store.setState({ notifiedGroupIds: [...store.getState().notifiedGroupIds, groupId] });
-      return gateway.notifyDrawn(groupId);
+      return gateway.notifyDrawn(groupId, details);
     },
   };
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { useDeviceState, useDeviceStateStore } from '@/hooks/useDeviceState';
+import { getDrawAnnouncement } from '@/lib/device/createPushGateway';
 import type { Group } from '@/lib/domain/types';
 import { getBannerGroups } from '@/lib/notifications/announceDraws';
 import { useAppNavigation } from '@/navigation/routes';
@@ -35,7 +36,7 @@ export function DrawBanner({ groups }: { groups: readonly Group[] }): ReactEleme
         </View>
         <View className="flex-1">
           <Text variant="bodyStrong" color="success">
-            {group.isRedrawn ? 'Names were drawn again' : 'Names have been drawn'}
+            {getDrawAnnouncement(group.isRedrawn)}
           </Text>
           <Text variant="secondary" color="success">
             Open your gift in {group.name}.

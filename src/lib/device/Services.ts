@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { PhotoSource, Timestamp } from '@/lib/domain/types';
+import type { Group, PhotoSource, Timestamp } from '@/lib/domain/types';
 import type { Database } from '@/lib/storage/Database';
 
 export interface Clock {
@@ -120,7 +120,7 @@ export interface PushGateway {
   /** Requests notification permission. Returns an opaque token, or null if it is denied. */
   register(): Promise<string | null>;
   /** Shows the "names drawn" notification, which never contains a match. */
-  notifyDrawn(groupId: string): Promise<void>;
+  notifyDrawn(groupId: string, details: Pick<Group, 'name' | 'isRedrawn'>): Promise<void>;
 }
 
 export interface BackgroundTask {

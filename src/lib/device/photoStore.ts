@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import type { PhotoStore } from './Services';
 
 /** plugins/withPhotoBackupExclusion.js names this directory too. */
-const PHOTO_DIRECTORY_NAME = 'photos';
+export const PHOTO_DIRECTORY_NAME = 'photos';
 
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, PHOTO_DIRECTORY_NAME);

@@ -18,11 +18,11 @@ function hasUnopenedMatch({ drawId, participants, viewer }: Group): boolean {
 /** Returns whether the notification was shown. */
 async function showDrawnNotification(
   { notifications, pushGateway }: Services,
-  groupId: string,
+  { id, name, isRedrawn }: Group,
 ): Promise<boolean> {
   if ((await notifications.getPermission()) !== 'granted') return false;
   try {
-    await pushGateway.notifyDrawn(groupId);
+    await pushGateway.notifyDrawn(id, { name, isRedrawn });
     return true;
   } catch (error) {
     console.warn('notifyDrawn failed; the in-app banner is shown instead', error);
@@ -43,7 +43,7 @@ export async function announceDraws(services: Services, groups: readonly Group[]
     const isUnopened = hasUnopenedMatch(group);
     // A draw that precedes the claim gets no notification: the member is in the app already.
     const isNotified =
-      isUnopened && knownDraw !== undefined && (await showDrawnNotification(services, group.id));
+      isUnopened && knownDraw !== undefined && (await showDrawnNotification(services, group));
     newDraws[group.id] = { drawId: group.drawId, hasBanner: isUnopened && !isNotified };
   }
 

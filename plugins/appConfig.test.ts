@@ -1,0 +1,76 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+const PROJECT_ROOT = path.join(__dirname, '..');
+
+function runNode(parameters: string[], environment: Record<string, string> = {}): string {
+  return execFileSync(process.execPath, parameters, {
+    cwd: PROJECT_ROOT,
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: 'test',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      ...environment,
+    },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+describe('the generated native configuration', () => {
+  const { ios, android } = JSON.parse(
+    runNode(['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json']),
+  )._internal.modResults;
+
+  it('explains only the camera and the photo library on iOS', () => {
+    const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    expect(usageKeys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  it('has background processing as its only iOS capability', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['processing']);
+    expect(ios.entitlements).toEqual({});
+  });
+
+  it('declares only the Android permissions in use', () => {
+    const permissions = android.manifest.manifest['uses-permission']
+      .map((element: { $: Record<string, string> }) => element.$)
+      .filter((attributes: Record<string, string>) => attributes['tools:node'] !== 'remove');
+    expect(permissions).toEqual([
+      { 'android:name': 'android.permission.INTERNET' },
+      { 'android:name': 'android.permission.VIBRATE' },
+      expect.objectContaining({
+        'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android:maxSdkVersion': '28',
+      }),
+      { 'android:name': 'android.permission.CAMERA' },
+    ]);
+  });
+
+  it('turns Android backup off', () => {
+    expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+});
+
+describe('EXPO_PUBLIC_SERVER_URL', () => {
+  it.each([
+    { EAS_BUILD_PROFILE: 'production' },
+    { EXPO_PUBLIC_SERVER_URL: 'http://api.example.com' },
+    { EXPO_PUBLIC_SERVER_URL: 'api.example.com' },
+  ] as Record<string, string>[])('is rejected with %j', (environment) => {
+    expect(() => runNode(['app.config.js'], environment)).toThrow('must be an https:// URL');
+  });
+
+  it('is accepted as an HTTPS address in a store build', () => {
+    const environment = {
+      EAS_BUILD_PROFILE: 'production',
+      EXPO_PUBLIC_SERVER_URL: 'https://example.com:8443/api',
+    };
+    expect(() => runNode(['app.config.js'], environment)).not.toThrow();
+  });
+});
