@@ -4,10 +4,11 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RevealFooter } from '@/components/reveal/RevealFooter';
+import { REVEAL_STYLES } from '@/components/reveal/revealStyles';
 import { Scenery } from '@/components/reveal/Scenery';
 import type { Group } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { FADE_IN } from '@/ui/motion';
@@ -17,19 +18,20 @@ import { DrawAnimation } from './DrawAnimation';
 import { TIMELINE_DURATION_MS } from './drawTimeline';
 
 const REDUCED_MOTION_DURATION_MS = 800;
+/** Reserved from the start, so that the gift keeps its position when the button appears. */
+const FOOTER_HEIGHT = 80;
 const COMPLETE_TITLE = 'Names are drawn';
 
 function NextStepButton({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
-  const {
-    id: groupId,
-    mode,
-    viewer: { participantId },
-  } = group;
+  const { id: groupId, mode, revealStyle } = group;
+  const { participantId } = group.viewer;
+  const colors = REVEAL_STYLES[revealStyle].button;
   if (mode === 'single') {
     return (
-      <Button
-        variant="light"
+      <RevealFooter
+        colors={colors}
+        icon="phone-portrait-outline"
         label="Pass the phone"
         onPress={() => navigation.replace('PassThePhone', { groupId })}
       />
@@ -37,14 +39,22 @@ function NextStepButton({ group }: { group: Group }): ReactElement {
   }
   if (participantId !== null) {
     return (
-      <Button
-        variant="light"
+      <RevealFooter
+        colors={colors}
+        icon="gift-outline"
         label="Open my gift"
         onPress={() => navigation.replace('Reveal', { groupId, participantId })}
       />
     );
   }
-  return <Button variant="light" label="Done" onPress={() => navigation.goBack()} />;
+  return (
+    <RevealFooter
+      colors={colors}
+      icon="checkmark"
+      label="Done"
+      onPress={() => navigation.goBack()}
+    />
+  );
 }
 
 /** Plays the draw animation, and completes when it has ended and `isDrawn` is true. */
@@ -73,7 +83,10 @@ export function DrawProgress({ group, isDrawn }: { group: Group; isDrawn: boolea
   return (
     <View
       className="flex-1 px-5"
-      style={{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 12 }}
+      style={{
+        paddingTop: insets.top + 8,
+        backgroundColor: REVEAL_STYLES[group.revealStyle].gradient[0],
+      }}
     >
       <StatusBar style="light" />
       <Scenery styleId={group.revealStyle} variant="screen" isAnimated />
@@ -91,12 +104,8 @@ export function DrawProgress({ group, isDrawn }: { group: Group; isDrawn: boolea
         styleId={group.revealStyle}
         isComplete={isComplete}
       />
-      <View className="min-h-[52px]">
-        {isComplete && (
-          <Animated.View entering={FADE_IN}>
-            <NextStepButton group={group} />
-          </Animated.View>
-        )}
+      <View style={{ minHeight: FOOTER_HEIGHT + insets.bottom }}>
+        {isComplete && <NextStepButton group={group} />}
       </View>
     </View>
   );

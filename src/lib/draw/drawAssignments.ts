@@ -78,6 +78,10 @@ function randomizeMatching(
   const roundCount = Math.max(MIN_ROUND_COUNT, ROUNDS_PER_PARTICIPANT * participantCount);
   const maxStepCount = MAX_STEPS_PER_PARTICIPANT * participantCount;
   const snapshot = new Int32Array(participantCount);
+  // Each step waits for its own lookups, and flat arrays need fewer of them than nested ones.
+  const receiverCounts = Int32Array.from(allowedReceivers, ({ length }) => length);
+  const receiverRows = new Uint16Array(participantCount * participantCount);
+  allowedReceivers.forEach((row, giver) => receiverRows.set(row, giver * participantCount));
 
   for (let round = 0; round < roundCount; round++) {
     snapshot.set(giverByReceiver);
@@ -85,8 +89,8 @@ function randomizeMatching(
     let giver = giverByReceiver[startReceiver]!;
     let step = 0;
     for (; step < maxStepCount; step++) {
-      const receivers = allowedReceivers[giver]!;
-      const receiver = receivers[getRandomInt(receivers.length)]!;
+      const column = getRandomInt(receiverCounts[giver]!);
+      const receiver = receiverRows[giver * participantCount + column]!;
       const displacedGiver = giverByReceiver[receiver]!;
       giverByReceiver[receiver] = giver;
       if (receiver === startReceiver) break;

@@ -8,7 +8,8 @@ const WORD_RANGE = 2 ** 16;
 
 /**
  * Creates a generator for an `exclusiveMax` of 1 to 65,536 that reads `fillRandomBytes` in blocks.
- * It rejects words above the last whole multiple of `exclusiveMax`, so it has no modulo bias.
+ * It scales a 16-bit word by multiplication and rejects the `65,536 % exclusiveMax` surplus words
+ * (Lemire's method), so it has no modulo bias and rarely divides.
  */
 export function createRandomIntGenerator(
   fillRandomBytes: (bytes: Uint8Array) => void,
@@ -18,7 +19,7 @@ export function createRandomIntGenerator(
   let wordIndex = WORD_COUNT;
 
   return (exclusiveMax) => {
-    if (exclusiveMax < 1 || exclusiveMax > WORD_RANGE || exclusiveMax % 1 !== 0) {
+    if (exclusiveMax < 1 || exclusiveMax > WORD_RANGE || (exclusiveMax | 0) !== exclusiveMax) {
       throw new RangeError(
         `exclusiveMax must be an integer from 1 to ${WORD_RANGE}, received ${exclusiveMax}`,
       );
@@ -28,9 +29,9 @@ export function createRandomIntGenerator(
         fillRandomBytes(bytes);
         wordIndex = 0;
       }
-      const word = words[wordIndex++]!;
-      const remainder = word % exclusiveMax;
-      if (word - remainder + exclusiveMax <= WORD_RANGE) return remainder;
+      const product = words[wordIndex++]! * exclusiveMax;
+      const fraction = product & 0xffff;
+      if (fraction >= exclusiveMax || fraction >= WORD_RANGE % exclusiveMax) return product >>> 16;
     }
   };
 }
