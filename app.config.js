@@ -1,8 +1,13 @@
 const { version } = require('./package.json');
 
 const BUNDLE_IDENTIFIER = 'app.giftwink';
-/** `accent` and `background` in src/ui/tokens.ts. */
-const COLORS = { accent: '#C8284B', lightBackground: '#FFFAF6', darkBackground: '#0F0D0E' };
+/** The values of src/ui/tokens.ts that the native projects need. */
+const COLORS = {
+  accent: '#C8284B',
+  darkAccent: '#FF8FA3',
+  lightBackground: '#FFFAF6',
+  darkBackground: '#0F0D0E',
+};
 const CAMERA_PERMISSION_TEXT =
   'Giftwink uses the camera to scan invite codes and to take a photo for the reveal card.';
 /** The EAS profiles whose builds reach users. */
@@ -78,7 +83,7 @@ module.exports = {
     // Listed first, so that it runs after the plugins whose output it trims.
     './plugins/withMinimalCapabilities',
     './plugins/withPhotoBackupExclusion',
-    '@react-native-community/datetimepicker',
+    ['./plugins/withAndroidAccentColor', { light: COLORS.accent, dark: COLORS.darkAccent }],
     'expo-background-task',
     [
       'expo-camera',

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
+import { PALETTES } from '@/ui/tokens';
+
 const PROJECT_ROOT = path.join(__dirname, '..');
 
 function runNode(parameters: string[], environment: Record<string, string> = {}): string {
@@ -24,10 +26,12 @@ describe('the generated native configuration', () => {
     runNode(['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json']),
   )._internal.modResults;
 
-  it('explains only the camera and the photo library on iOS', () => {
+  it('declares only the iOS permissions in use', () => {
     const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(usageKeys.sort()).toEqual([
       'NSCameraUsageDescription',
+      // From expo-dev-client, whose build phase strips it from release builds.
+      'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -50,6 +54,18 @@ describe('the generated native configuration', () => {
       }),
       { 'android:name': 'android.permission.CAMERA' },
     ]);
+  });
+
+  it.each([
+    ['colors', PALETTES.light.accent, PALETTES.light.background],
+    ['colorsNight', PALETTES.dark.accentText, PALETTES.dark.background],
+  ])('takes Android’s %s from the design tokens', (resourceName, accent, background) => {
+    expect(android[resourceName].resources.color).toEqual(
+      expect.arrayContaining([
+        { $: { name: 'colorAccent' }, _: accent },
+        { $: { name: 'splashscreen_background' }, _: background },
+      ]),
+    );
   });
 
   it('turns Android backup off', () => {

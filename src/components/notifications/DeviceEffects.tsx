@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDeviceState, useDeviceStateStore } from '@/hooks/useDeviceState';
 import { useGroups } from '@/hooks/useGroups';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { Group } from '@/lib/domain/types';
 import { getNotificationSync } from '@/lib/notifications/notificationSync';
@@ -32,7 +31,6 @@ export function DeviceEffects({ onOpenGroup }: DeviceEffectsProps): null {
   const notificationKey = groups && getNotificationKey(groups);
   const reminderEnabled = useDeviceState((state) => state.reminderEnabled);
   const reminderTime = useDeviceState((state) => state.reminderTime);
-  const isOnline = useIsOnline();
   // The permission, the time zone and the date can all change while the app is away.
   const isAppActive = useIsAppActive();
 
@@ -45,7 +43,7 @@ export function DeviceEffects({ onOpenGroup }: DeviceEffectsProps): null {
     const { syncNotifications, requestPermissions } = getNotificationSync(services);
     syncNotifications().catch(logFailure);
     if (isAppActive) requestPermissions().catch(logFailure);
-  }, [services, notificationKey, reminderEnabled, reminderTime, isOnline, isAppActive]);
+  }, [services, notificationKey, reminderEnabled, reminderTime, isAppActive]);
 
   const openGroup = useEffectEvent(onOpenGroup);
   useEffect(

@@ -20,7 +20,7 @@ const deviceStateSchema = z.object({
     z.record(z.string(), z.object({ drawId: z.nullable(z.string()), hasBanner: z.boolean() })),
     {},
   ),
-  /** By group id: the claim for which the server has the result of `PushGateway.register`. */
+  /** By group id: the claim for which the result of `PushGateway.register` was sent. */
   pushRegistrations: z.catch(
     z.record(z.string(), z.object({ participantId: z.string(), hasToken: z.boolean() })),
     {},

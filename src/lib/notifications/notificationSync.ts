@@ -15,7 +15,7 @@ interface NotificationSync {
 
 function createNotificationSync(services: Services): NotificationSync {
   const { groups, memberships } = getRepositories(services);
-  // Separate queues: an unanswered prompt or a slow request must not delay a cancellation.
+  // Separate queues: an unanswered prompt must not delay a cancellation.
   const enqueueSync = createTaskQueue();
   const enqueueRequest = createTaskQueue();
 

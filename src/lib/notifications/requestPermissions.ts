@@ -20,7 +20,7 @@ export async function requestReminderPermission(
 
 /**
  * Sends the result of `PushGateway.register` for each new claim, and again if permission was
- * granted since. A claim whose request fails stays unregistered until the next call.
+ * granted since. The repository queues the token while the phone is offline.
  */
 export async function registerPushTokens(
   { database, notifications, pushGateway }: Services,
@@ -41,11 +41,8 @@ export async function registerPushTokens(
       continue;
     }
     const pushToken = await pushGateway.register();
-    const isSaved = await memberships.savePushToken(id, pushToken).then(
-      () => true,
-      () => false,
-    );
-    if (isSaved) pushRegistrations[id] = { participantId, hasToken: pushToken !== null };
+    await memberships.savePushToken(id, pushToken);
+    pushRegistrations[id] = { participantId, hasToken: pushToken !== null };
   }
   await store.updateState({ pushRegistrations });
 }
