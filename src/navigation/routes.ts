@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { GroupPreview } from '@/lib/domain/types';
+
 interface GroupParams {
   groupId: string;
 }
@@ -18,6 +20,8 @@ export type RouteParams = {
   /** Creates a group if no `groupId` is given. */
   GroupEditor: GroupParams | undefined;
   Group: GroupParams;
+  /** The preview of a pasted list. */
+  AddNames: GroupParams & { names: string[] };
   ParticipantEditor: ParticipantParams;
   WishList: ParticipantParams;
   Exclusions: GroupParams;
@@ -27,8 +31,9 @@ export type RouteParams = {
   Reveal: ParticipantParams;
   Invite: GroupParams;
   Join: undefined;
-  Claim: { joinCode: string };
-  Welcome: GroupParams;
+  /** `preview` saves a request if the caller has just looked the code up. */
+  Claim: { joinCode: string; preview?: GroupPreview };
+  Welcome: ParticipantParams;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

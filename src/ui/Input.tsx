@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE, Text } from './Text';
 import { usePalette } from './theme';
 import { TEXT_STYLES } from './tokens';
 
-type TextInputProps = ComponentProps<typeof TextInput> & { ref?: React.Ref<TextInput> };
+export type TextInputProps = ComponentProps<typeof TextInput> & { ref?: React.Ref<TextInput> };
 
 /** A text field without a frame, for use inside a row. */
 export function BareInput({ style, ...props }: TextInputProps): ReactElement {

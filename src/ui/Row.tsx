@@ -17,6 +17,7 @@ interface RowProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'
   /** Defaults to a chevron if the row is pressable. */
   trailing?: ReactNode;
   onPress?(): void;
+  playHaptic?(): void;
 }
 
 export function Row({
@@ -26,6 +27,7 @@ export function Row({
   subtitleColor = 'textMuted',
   leading,
   onPress,
+  playHaptic = playTapHaptic,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
   ...props
 }: RowProps): ReactElement {
@@ -57,7 +59,7 @@ export function Row({
       role="button"
       className={`${ROW_CLASS_NAME} active:bg-surfaceMuted`}
       onPress={() => {
-        playTapHaptic();
+        playHaptic();
         onPress();
       }}
       {...props}

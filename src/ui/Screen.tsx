@@ -96,7 +96,7 @@ function KeyboardScrollView(props: ScrollViewProps): ReactElement {
   );
 }
 
-function renderKeyboardScrollView(props: ScrollViewProps): ReactElement {
+function renderKeyboardScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardScrollView {...props} />;
 }
 

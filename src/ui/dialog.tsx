@@ -60,7 +60,13 @@ export function showDialog<const Value extends string>(
 ): Promise<Value | null> {
   if (useDialogStore.getState().dialog) return Promise.resolve(null);
   return new Promise((resolve) => {
-    useDialogStore.setState({ dialog, isVisible: true, selectedValue: null, resolve });
+    useDialogStore.setState({
+      dialog,
+      isVisible: true,
+      selectedValue: null,
+      // `selectedValue` is always null or the value of one of this dialog's choices.
+      resolve: (selectedValue) => resolve(selectedValue as Value | null),
+    });
   });
 }
 

@@ -6,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { DependenciesContext } from '@/hooks/useServices';
 import type { Services } from '@/lib/device/Services';
-import { createRepositories } from '@/lib/groups/createRepositories';
+import { getRepositories } from '@/lib/groups/getRepositories';
 import { DialogHost } from '@/ui/dialog';
 import { ThemeScope } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -24,7 +24,7 @@ export function AppProviders({
   services,
   children,
 }: PropsWithChildren<{ services: Services }>): ReactElement {
-  const [dependencies] = useState(() => ({ services, repositories: createRepositories(services) }));
+  const [dependencies] = useState(() => ({ services, repositories: getRepositories(services) }));
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>

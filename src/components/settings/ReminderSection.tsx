@@ -13,7 +13,7 @@ import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 
-import { SwitchRow } from './SwitchRow';
+import { SwitchRow } from '@/ui/SwitchRow';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** A day without a daylight-saving change, on which every time exists. */

@@ -26,14 +26,22 @@ export function formatInviteMessage(groupName: string, joinCode: string): string
 
 /**
  * Returns the code characters in typed or pasted `text`, in upper case and without separators.
- * From an invite message it returns the code alone. The result may be incomplete or invalid.
+ * From a message that holds one code it returns that code. The result may be an invalid code.
  */
 export function extractJoinCode(text: string): string {
-  const upperCaseText = text.normalize('NFKC').toUpperCase();
-  const labelIndex = upperCaseText.lastIndexOf(INVITE_CODE_LABEL.toUpperCase());
-  if (labelIndex === -1) return upperCaseText.replace(SEPARATORS, '');
-  return upperCaseText
-    .slice(labelIndex + INVITE_CODE_LABEL.length)
-    .replace(SEPARATORS, '')
-    .slice(0, JOIN_CODE_LENGTH);
+  const normalizedText = text.normalize('NFKC');
+  // A group's name may look like a code, so only the text after an invite's label counts.
+  const candidateText = normalizedText.split(INVITE_CODE_LABEL).at(-1) ?? '';
+  const codes = new Set(candidateText.split(/[^A-Za-z0-9]+/).filter(isJoinCode));
+  const [code] = codes;
+  if (code !== undefined && codes.size === 1) return code;
+  return candidateText.toUpperCase().replace(SEPARATORS, '');
+}
+
+/** Returns why `code`, from `extractJoinCode`, cannot become a valid code by typing on. */
+export function getJoinCodeError(code: string): string | null {
+  if (code.length > JOIN_CODE_LENGTH) return `A code has ${JOIN_CODE_LENGTH} letters and digits.`;
+  const invalidCharacter = Array.from(code).find((item) => !JOIN_CODE_ALPHABET.includes(item));
+  if (invalidCharacter === undefined) return null;
+  return `Codes never contain “${invalidCharacter}”. Check that character.`;
 }

@@ -7,8 +7,8 @@ export interface WishLink {
   hostname: string;
 }
 
-/** A web address at the start of the text or after a separator, optionally inside brackets. */
-const LINK_PATTERN = /(^|[\s:,;])[(<]?((?:https?:\/\/|www\.)[^\s<>]+)>?/gi;
+/** A web address, optionally inside brackets. */
+const LINK_PATTERN = /[(<]?\b((?:https?:\/\/|www\.)[^\s<>]+)>?/gi;
 const TRAILING_PUNCTUATION = /[.,;:!?'"’”]+$/;
 
 function parseLink(candidate: string): WishLink | null {
@@ -26,11 +26,11 @@ function parseLink(candidate: string): WishLink | null {
 /** Splits `wishItem` into its web links and the remaining text. Other URL schemes stay text. */
 export function extractWishLinks(wishItem: string): { text: string; links: WishLink[] } {
   const links: WishLink[] = [];
-  const text = wishItem.replace(LINK_PATTERN, (match, separator: string, candidate: string) => {
+  const text = wishItem.replace(LINK_PATTERN, (match, candidate: string) => {
     const link = parseLink(candidate);
     if (!link) return match;
     links.push(link);
-    return separator;
+    return '';
   });
   return { text: normalizeText(text), links };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Switch } from 'react-native';
 
-import { Row } from '@/ui/Row';
-import { usePalette } from '@/ui/theme';
+import { Row } from './Row';
+import { usePalette } from './theme';
 
 interface SwitchRowProps {
   title: string;

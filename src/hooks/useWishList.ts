@@ -1,0 +1,67 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { WishList } from '@/lib/domain/types';
+import { toStoredWishes } from '@/lib/domain/wishRows';
+
+import { queryKeys } from './queryKeys';
+import { useAction } from './useAction';
+import { useRepositories } from './useServices';
+
+const SAVE_DEBOUNCE_MS = 400;
+
+export function useWishList(groupId: string, participantId: string): UseQueryResult<WishList> {
+  const { groups } = useRepositories();
+  return useQuery({
+    queryKey: queryKeys.wishList(groupId, participantId),
+    queryFn: () => groups.getWishList(groupId, participantId),
+  });
+}
+
+export interface WishAutosave {
+  status: 'saved' | 'saving' | 'failed';
+  retry(): void;
+}
+
+/** Saves `texts` after a pause in typing, and at once when the screen or the app is left. */
+export function useWishAutosave(
+  groupId: string,
+  participantId: string,
+  texts: readonly string[],
+): WishAutosave {
+  const { groups } = useRepositories();
+  const wishes = toStoredWishes(texts);
+  const revision = JSON.stringify(wishes);
+  const requestedRevision = useRef<string | null>(revision);
+  const [result, setResult] = useState({ revision, isSaved: true });
+  const saveWishList = useAction(groups.saveWishList);
+
+  async function save(): Promise<void> {
+    if (requestedRevision.current === revision) return;
+    requestedRevision.current = revision;
+    const isSaved = await saveWishList.run(groupId, participantId, wishes);
+    if (!isSaved) requestedRevision.current = null;
+    setResult({ revision, isSaved });
+  }
+  const saveLatest = useEffectEvent(() => void save());
+
+  useEffect(() => {
+    const timer = setTimeout(saveLatest, SAVE_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [revision]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveLatest());
+    return () => {
+      subscription.remove();
+      saveLatest();
+    };
+  }, []);
+
+  const finishedStatus = result.isSaved ? 'saved' : 'failed';
+  return {
+    status: result.revision === revision ? finishedStatus : 'saving',
+    retry: () => void save(),
+  };
+}
