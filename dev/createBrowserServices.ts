@@ -9,8 +9,10 @@ import type { Services } from '@/lib/device/Services';
 import { getRepositories } from '@/lib/groups/getRepositories';
 import { createDatabase } from '@/lib/storage/createDatabase';
 
+import './browser.css';
 import './devApi';
 import { getDevServerUrl } from './getDevServerUrl';
+import { seedGroup } from './seedGroup';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserPhotoStore } from './standIns/browserPhotoStore';
 import { createStandIns } from './standIns/createStandIns';
@@ -62,6 +64,7 @@ export function createBrowserServices(): Services {
     services,
     repositories: getRepositories(services),
     controls: standIns.controls,
+    seedGroup: (seed) => seedGroup(services, seed),
   };
   return services;
 }

@@ -1,0 +1,59 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type {} from '../../dev/devApi';
+
+/** Longer than the 1.5 s that open a gift. */
+const HOLD_TIMEOUT_MS = 15_000;
+
+/** Launches the app and waits for Home. `serverUrl` is needed for multi mode only. */
+export async function openApp(page: Page, serverUrl?: string) {
+  await page.goto(serverUrl ? `/?server=${encodeURIComponent(serverUrl)}` : '/');
+  await expect(getButton(page, 'New group')).toBeVisible({ timeout: 60_000 });
+}
+
+/** Restarts the app. Its storage stays. */
+export async function restartApp(page: Page) {
+  await page.reload();
+  await expect(getButton(page, 'New group')).toBeVisible({ timeout: 60_000 });
+}
+
+/** A string `name` must match in full. */
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Screens below the top one stay in the DOM, so only visible text counts. */
+export function getText(scope: Page | Locator, text: string | RegExp) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export async function tapButton(scope: Page | Locator, name: string | RegExp) {
+  await getButton(scope, name).click();
+}
+
+/** Taps a button of the open sheet and waits until that sheet is gone. */
+export async function tapSheetButton(page: Page, name: string | RegExp) {
+  const button = await getButton(page.getByRole('dialog'), name).elementHandle();
+  await button?.click();
+  await button?.waitForElementState('hidden');
+}
+
+/** Opens a group from Home. */
+export async function openGroup(page: Page, groupName: string) {
+  await page.getByRole('button', { name: `${groupName}, ` }).click();
+  await expect(page.getByRole('heading', { name: groupName, exact: true })).toBeVisible();
+}
+
+/** Holds the gift until the card shows, and returns the receiver's name. */
+export async function holdGift(page: Page) {
+  const gift = getButton(page, 'Open gift');
+  await expect(gift).toBeEnabled();
+  const bounds = await gift.boundingBox();
+  if (!bounds) throw new Error('The gift has no bounding box.');
+  await page.mouse.move(bounds.x + bounds.width / 2, bounds.y + bounds.height / 2);
+  await page.mouse.down();
+  const receiverName = page.getByTestId('receiverName');
+  await expect(receiverName).toBeVisible({ timeout: HOLD_TIMEOUT_MS });
+  await page.mouse.up();
+  return receiverName.innerText();
+}
