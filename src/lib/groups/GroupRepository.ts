@@ -17,7 +17,7 @@ export interface NewGroup extends GroupDetails {
 }
 
 export interface DrawOptions {
-  /** The draw to replace, or null for the first. A stale value rejects with `group_changed`. */
+  /** The draw to replace, or null for the first. A stale value resolves without drawing. */
   previousDrawId: string | null;
   allowUnclaimed: boolean;
 }

@@ -21,7 +21,8 @@ export async function deleteUnreferencedPhotos({ database, photoStore }: Service
   await database
     .runTransaction(async (connection) => {
       const rows = await connection.runQuery<{ fileName: string }>(
-        `SELECT photo_file_name AS fileName FROM participants WHERE photo_file_name IS NOT NULL`,
+        `SELECT photo_file_name AS fileName FROM participants WHERE photo_file_name IS NOT NULL
+        UNION SELECT payload FROM outbox WHERE kind = 'photo' AND payload IS NOT NULL`,
       );
       const referencedFileNames = new Set(rows.map(({ fileName }) => fileName));
       for (const fileName of await photoStore.listFileNames()) {

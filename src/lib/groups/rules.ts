@@ -20,9 +20,7 @@ import type {
 import { drawAssignments } from '@/lib/draw/drawAssignments';
 import { createRandomIntGenerator } from '@/lib/draw/randomInt';
 
-import type { DrawOptions } from './GroupRepository';
-
-export interface Assignment {
+interface Assignment {
   id: string;
   giverId: string;
   receiverId: string;
@@ -57,6 +55,11 @@ export function parseDetails(
 
 export function assertNotDrawn(group: Group): void {
   if (group.drawId !== null) throw new AppError('group_frozen', `Group ${group.id} is drawn`);
+}
+
+export function requireGroup(group: Group | null | undefined, groupId: string): Group {
+  if (group) return group;
+  throw new AppError('group_not_found', `Group ${groupId} is unknown or expired`);
 }
 
 export function requireParticipant(group: Group, participantId: string): Participant {
@@ -116,7 +119,8 @@ export function parseChangedWishItems(
   exchangeDate: CalendarDate,
   now: Date,
 ): string[] | null {
-  if (items.length > LIMITS.wishCount) {
+  // A list that a merge took past the limit stays editable, so that it can be shortened.
+  if (items.length > Math.max(LIMITS.wishCount, storedItems.length)) {
     throw new AppError('invalid_request', `${items.length} wish items exceed the limit`);
   }
   const newItems = items.map((item) => parseText(wishSchema, item, 'wish item'));
@@ -130,13 +134,10 @@ export function parseChangedWishItems(
 /** Draws the assignments of `group`, or throws the reason why it cannot be drawn. */
 export function computeAssignments(
   group: Group,
-  { previousDrawId, allowUnclaimed }: DrawOptions,
+  allowUnclaimed: boolean,
   random: RandomSource,
 ): Assignment[] {
   const { participants, exclusions } = group;
-  if (previousDrawId !== group.drawId) {
-    throw new AppError('group_changed', `previousDrawId ${previousDrawId} is stale`);
-  }
   if (participants.length < MIN_PARTICIPANT_COUNT) {
     throw new AppError('too_few_participants', `${participants.length} participants`);
   }

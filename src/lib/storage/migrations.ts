@@ -47,4 +47,34 @@ export const MIGRATIONS: readonly string[] = [
     CHECK (giver_id <> receiver_id)
   );
   `,
+  `
+  CREATE TABLE memberships (
+    group_id TEXT PRIMARY KEY,
+    status TEXT NOT NULL,
+    revision INTEGER NOT NULL DEFAULT 0,
+    requested_at TEXT NOT NULL,
+    delete_at TEXT NOT NULL,
+    join_request_ids TEXT NOT NULL DEFAULT '[]',
+    last_participant_id TEXT,
+    is_redrawn INTEGER NOT NULL DEFAULT 0,
+    assignment TEXT,
+    wish_items TEXT NOT NULL DEFAULT '[]',
+    wish_draft TEXT NOT NULL DEFAULT ''
+  );
+
+  CREATE TABLE group_snapshots (
+    group_id TEXT PRIMARY KEY REFERENCES memberships (group_id) ON DELETE CASCADE,
+    snapshot TEXT NOT NULL
+  );
+
+  CREATE TABLE outbox (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    group_id TEXT NOT NULL REFERENCES memberships (group_id) ON DELETE CASCADE,
+    participant_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    payload TEXT,
+    error_code TEXT,
+    UNIQUE (group_id, participant_id, kind)
+  );
+  `,
 ];

@@ -12,6 +12,7 @@ import {
   parseChangedWishItems,
   parseDetails,
   parseNewNames,
+  requireGroup,
   requireParticipant,
   selectNewExclusions,
 } from '../rules';
@@ -43,8 +44,7 @@ export function createLocalRepository(
   function readGroup<Result>(groupId: string, operation: GroupOperation<Result>): Promise<Result> {
     return database.runTransaction(async (connection) => {
       const [group] = await selectLocalGroups(connection, services, groupId);
-      if (!group) throw new AppError('group_not_found', `Group ${groupId} is unknown or expired`);
-      return operation(connection, group);
+      return operation(connection, requireGroup(group, groupId));
     });
   }
 
@@ -192,9 +192,10 @@ export function createLocalRepository(
         ),
       ),
 
-    drawNames: (groupId, options) =>
+    drawNames: (groupId, { previousDrawId, allowUnclaimed }) =>
       changeGroup(groupId, async (connection, group) => {
-        const assignments = computeAssignments(group, options, random);
+        if (previousDrawId !== group.drawId) return;
+        const assignments = computeAssignments(group, allowUnclaimed, random);
         await connection.runQuery('DELETE FROM assignments WHERE group_id = ?', [groupId]);
         await connection.runQuery(
           `INSERT INTO assignments (id, group_id, giver_id, receiver_id)

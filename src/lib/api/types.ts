@@ -1,0 +1,4 @@
+import type { components } from './schema';
+
+/** The request and response bodies of the server's OpenAPI document. */
+export type Schemas = components['schemas'];

@@ -1,0 +1,18 @@
+/** Adds `listener` and returns the function that removes it. */
+export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
+
+interface Emitter<Value> {
+  emit(value: Value): void;
+  subscribe: Subscribe<Value>;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

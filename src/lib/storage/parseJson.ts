@@ -1,0 +1,11 @@
+import type * as z from 'zod/mini';
+
+/** Returns null if `json` is null, malformed or does not match `schema`. */
+export function parseJson<Value>(schema: z.ZodMiniType<Value>, json: string | null): Value | null {
+  if (json === null) return null;
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
