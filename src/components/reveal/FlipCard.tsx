@@ -71,11 +71,13 @@ export function FlipCard({
     opacity: flip.get() < 0.5 && !isMotionReduced ? 1 : 0,
   }));
 
-  const { background, accent } = style.card;
+  const { background, edge, accent } = style.card;
   return (
     // Without a native parent, iOS clips the half of a rotated view that is behind the scenery.
     <View collapsable={false} className="flex-1 items-center justify-center">
-      <Animated.View style={[styles.card, { backgroundColor: background }, cardStyle]}>
+      <Animated.View
+        style={[styles.card, { backgroundColor: background, borderColor: edge }, cardStyle]}
+      >
         {children}
         <View style={[styles.border, { borderColor: accent }]} />
         <Animated.View style={[styles.overlay, backStyle]}>
@@ -97,12 +99,13 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     flexShrink: 1,
     padding: 8,
+    borderWidth: 1.5,
     borderRadius: RADII.sheet,
     boxShadow: `0 10px 20px ${GIFT_SHADING.shadow}40`,
   },
   border: {
     position: 'absolute',
-    inset: 7,
+    inset: 6,
     borderWidth: 1,
     borderRadius: RADII.sheet - 7,
     opacity: 0.4,

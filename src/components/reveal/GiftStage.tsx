@@ -1,22 +1,13 @@
-import { type ReactNode, useCallback, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  interpolate,
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { OpenMethod } from '@/hooks/useReveal';
 import { Text } from '@/ui/Text';
 
 import { OpeningGift } from './OpeningGift';
 import type { RevealStyle } from './revealStyles';
-import { CROSS_FADE_DURATION_MS, OPENING } from './timeline';
 import { type HoldStatus, useGiftHold } from './useGiftHold';
 
 const OPEN_LABEL = 'Open gift';
@@ -54,24 +45,13 @@ export function GiftStage({
   const { width, height } = useWindowDimensions();
   const size = 2 * Math.round(Math.min(width * 0.82, height * 0.4, 380) / 2);
   const isEnabled = !isLoading && !isOpen;
-  const completeHold = useCallback(() => onOpen('hold'), [onOpen]);
-  const { gesture, status, progress, pressure } = useGiftHold(isEnabled, completeHold);
-  const openWithoutHold = (): void => {
-    if (isEnabled) onOpen('accessibilityAction');
-  };
-
-  const burst = useSharedValue(0);
-  const duration = useReducedMotion() ? CROSS_FADE_DURATION_MS : OPENING.burstEnd;
-  useEffect(() => {
-    if (!isOpen) return;
-    burst.set(withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
-  }, [isOpen, burst, duration]);
-  const getTextOpacity = (): { opacity: number } => {
-    'worklet';
-    return { opacity: interpolate(burst.get(), [0, 0.25], [1, 0], 'clamp') };
-  };
-  const titleStyle = useAnimatedStyle(getTextOpacity);
-  const hintStyle = useAnimatedStyle(getTextOpacity);
+  const { gesture, status, openWithoutHold, progress, pressure, burst } = useGiftHold(
+    isEnabled,
+    onOpen,
+  );
+  const textStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(burst.get(), [0, 0.25], [1, 0], 'clamp'),
+  }));
 
   const textProps = {
     color: 'white',
@@ -84,7 +64,7 @@ export function GiftStage({
       testID="giftStage"
       style={[styles.stage, { pointerEvents: isOpen ? 'none' : 'auto' }]}
     >
-      <Animated.View style={[styles.title, { paddingBottom: height * 0.02 }, titleStyle]}>
+      <Animated.View style={[styles.title, { paddingBottom: height * 0.02 }, textStyle]}>
         <View accessible role="heading">
           <Text {...textProps}>This one’s for</Text>
           <Text
@@ -109,7 +89,7 @@ export function GiftStage({
           <OpeningGift {...{ style, size, progress, pressure, burst }} />
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.hint, { paddingTop: height * 0.015 }, hintStyle]}>
+      <Animated.View style={[styles.hint, { paddingTop: height * 0.015 }, textStyle]}>
         <Text aria-live="polite" variant="barTitle" {...textProps}>
           {HINTS[isLoading ? 'loading' : status]}
         </Text>

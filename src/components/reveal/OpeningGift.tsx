@@ -2,7 +2,6 @@ import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
-  type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
   useReducedMotion,
@@ -45,8 +44,6 @@ function Rays({ size, color }: { size: number; color: string }): ReactNode {
 interface OpeningGiftProps extends HoldValues {
   style: RevealStyle;
   size: number;
-  /** From 0 to 1, linearly, once the hold completes. */
-  burst: SharedValue<number>;
 }
 
 /** The gift in its ring: it shakes with `progress` and comes apart with `burst`. */

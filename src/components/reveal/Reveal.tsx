@@ -19,6 +19,7 @@ import { RevealCover } from './RevealCover';
 import { RevealFooter } from './RevealFooter';
 import { REVEAL_STYLES } from './revealStyles';
 import { Scenery } from './Scenery';
+import { OPENING } from './timeline';
 
 interface RevealProps {
   group: Group;
@@ -81,6 +82,7 @@ export function Reveal({ group, giver, onClose }: RevealProps): ReactNode {
                 colors={style.button}
                 label={isPhoneShared ? 'Hide and pass on' : 'Hide and close'}
                 icon="eye-off-outline"
+                entranceDelayMs={OPENING.nameStart}
                 onPress={isPhoneShared ? reveal.hide : onClose}
               />
             </View>

@@ -9,20 +9,28 @@ import { createEntrance, RISE_KEYFRAMES } from './entranceAnimation';
 import { Motion } from './Motion';
 import type { RevealStyle } from './revealStyles';
 
-const ENTRANCE = createEntrance(RISE_KEYFRAMES, 300);
-
 interface RevealFooterProps {
   colors: RevealStyle['button'];
   label: string;
   icon: IconName;
+  entranceDelayMs?: number;
   onPress(): void;
 }
 
 /** The main button over scenery, in colors that stand out from the style's ground. */
-export function RevealFooter({ colors, label, icon, onPress }: RevealFooterProps): ReactNode {
+export function RevealFooter({
+  colors,
+  label,
+  icon,
+  entranceDelayMs = 300,
+  onPress,
+}: RevealFooterProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Motion animation={ENTRANCE} style={{ paddingTop: 16, paddingBottom: bottom + 12 }}>
+    <Motion
+      animation={createEntrance(RISE_KEYFRAMES, entranceDelayMs)}
+      style={{ paddingTop: 16, paddingBottom: bottom + 12 }}
+    >
       <PressableScale
         aria-label={label}
         onPress={onPress}

@@ -7,7 +7,7 @@ import Svg from 'react-native-svg';
 import type { RevealStyleId } from '@/lib/domain/types';
 
 import { REVEAL_STYLES } from './revealStyles';
-import { Flames, Hill, Mountains } from './scenery/GroundLayers';
+import { Hill, LogFire, Mountains } from './scenery/GroundLayers';
 import {
   createSceneLayout,
   type LayerProps,
@@ -31,7 +31,7 @@ const LAYER_COMPONENTS: { [Kind in LayerKind]: (props: LayerProps<Kind>) => Reac
   baubles: Baubles,
   stringLights: StringLights,
   peppermints: Peppermints,
-  flames: Flames,
+  logFire: LogFire,
   mountains: Mountains,
   hill: Hill,
 };

@@ -21,7 +21,16 @@ export interface RevealStyle {
   /** The hold ring and the light from the box. */
   glow: string;
   gift: GiftWrap;
-  card: { background: string; panel: string; text: string; mutedText: string; accent: string };
+  card: {
+    background: string;
+    edge: string;
+    panel: string;
+    text: string;
+    mutedText: string;
+    accent: string;
+    /** The gradient behind an initial runs from this to `accent`. */
+    accentShade: string;
+  };
   /** The main button, which stands on the lowest part of the scenery. */
   button: { background: string; text: string };
   confetti: { colors: NonEmptyList<string>; shapes: NonEmptyList<ShapeName> };
@@ -108,10 +117,12 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: '#2B1D05',
       mutedText: '#66532B',
       accent: '#8A5A00',
+      accentShade: '#D9A233',
+      edge: '#F0D995',
     },
     button: { background: '#2B1D05', text: '#FFF8E1' },
     confetti: {
-      colors: ['#FFD976', '#FFF3CF', '#E3A72F', '#F5C451', WHITE],
+      colors: ['#FFD976', '#FFF3CF', '#E3A72F', '#F5C451', '#C98A1B'],
       shapes: ['strip', 'sparkle', 'circle', 'streamer'],
     },
     scenery: {
@@ -148,10 +159,12 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: '#0F2A4A',
       mutedText: '#435E7D',
       accent: '#1F5F99',
+      accentShade: '#5AA7E6',
+      edge: WHITE,
     },
     button: { background: '#0F2A4A', text: WHITE },
     confetti: {
-      colors: [WHITE, '#BFE3FF', '#6DB9F5', '#E4F4FF', '#9AD0FA'],
+      colors: [WHITE, '#BFE3FF', '#6DB9F5', '#4A9BE3', '#9AD0FA'],
       shapes: ['snowflake', 'diamond', 'circle'],
     },
     scenery: {
@@ -193,6 +206,8 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: '#F0FFF9',
       mutedText: '#A9C9C4',
       accent: '#5EF2B8',
+      accentShade: '#8FB4FF',
+      edge: '#2F8573',
     },
     button: { background: '#5EF2B8', text: '#04121F' },
     confetti: {
@@ -202,7 +217,7 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
     scenery: {
       screen: [
         { kind: 'dust', color: WHITE, count: 110 },
-        { kind: 'aurora', colors: ['#3DF0A8', '#3FB8F0', '#A070FF'], opacity: 0.3 },
+        { kind: 'aurora', colors: ['#3DF0A8', '#3FB8F0', '#A070FF'], opacity: 0.36 },
         { ...SPARKLES, colors: [WHITE], count: 8, size: [7, 13] },
         { kind: 'mountains', color: '#1A2350', snowColor: '#5563A8', height: 200 },
         {
@@ -237,10 +252,12 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: '#3A0A12',
       mutedText: '#7A4A52',
       accent: '#C8102E',
+      accentShade: '#F5627A',
+      edge: WHITE,
     },
     button: { background: '#0F6B42', text: WHITE },
     confetti: {
-      colors: [WHITE, '#3DD598', '#FFB3C0', '#FFF1F3', '#FF8098'],
+      colors: [WHITE, '#3DD598', '#FFB3C0', '#FFD976', '#FF8098'],
       shapes: ['cane', 'heart', 'circle', 'strip'],
     },
     scenery: {
@@ -278,15 +295,30 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: '#33140A',
       mutedText: '#74493A',
       accent: '#A8400F',
+      accentShade: '#EB8A3A',
+      edge: '#FFD9AE',
     },
-    button: { background: '#2A0E06', text: '#FFF1E0' },
+    button: { background: '#FFC56B', text: '#2A0C05' },
     confetti: {
       colors: ['#FFC56B', '#FF8A3D', '#FFF1E0', '#F2552C', '#FFE08A'],
       shapes: ['leaf', 'circle', 'sparkle', 'strip'],
     },
     scenery: {
       screen: [
-        { kind: 'flames', colors: ['#E2531B', '#FF9433', '#FFD37A'], glowColor: '#FF7A26' },
+        {
+          kind: 'hill',
+          color: '#6B220B',
+          height: 112,
+          phase: 1.9,
+          props: { kind: 'pines', color: '#3D1207', detailColor: '#8F3410' },
+        },
+        { kind: 'hill', color: '#2A0C05', height: 96, phase: 5.07 },
+        {
+          kind: 'logFire',
+          colors: ['#F2622A', '#FF9F3D', '#FFE29A'],
+          logColors: ['#4A1F0E', '#D9925A'],
+          height: 112,
+        },
         { ...EMBERS, count: 16, size: [12, 26] },
         STRING_LIGHTS,
       ],
@@ -311,6 +343,8 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       text: WHITE,
       mutedText: '#BDC1E8',
       accent: '#FFD976',
+      accentShade: '#FFF3CF',
+      edge: '#6E6584',
     },
     button: { background: '#FFD976', text: '#12163F' },
     confetti: {
@@ -323,7 +357,7 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
         MOON,
         { ...SPARKLES, colors: ['#FFD976', WHITE], count: 16, size: [7, 18] },
         { kind: 'shootingStar', color: WHITE },
-        { kind: 'hill', color: '#1B1D5C', height: 128, phase: 3.6 },
+        { kind: 'hill', color: '#3B3A9C', height: 128, phase: 3.6 },
         {
           kind: 'hill',
           color: '#090B2E',

@@ -32,11 +32,12 @@ function createPieceLayer(
   const power = Math.sqrt(sampleRange(index, 'y', [0.08, 1]));
   const apexX = width * (0.5 + 0.56 * power * Math.sin(angle));
   const apexY = height * (0.43 - 0.47 * power * Math.cos(angle));
+  const fallX = width * (0.5 + Math.sign(angle) * sampleRange(index, 'opacity', [0.3, 0.52]));
   const startFrame = 1 + Math.round(sampleRange(index, 'phase') ** 2 * 12);
   const apexFrame = startFrame + 26 + power * 16;
   const endFrame = sampleRange(index, 'speed', [140, FRAME_COUNT - 1]);
   const direction = index % 2 === 0 ? 1 : -1;
-  const scale = sampleRange(index, 'size', [50, 105]) * (shape.strokeWidth ? 1.3 : 1);
+  const scale = sampleRange(index, 'size', [55, 120]) * (shape.strokeWidth ? 1.3 : 1);
   const flutterFrameCount = sampleRange(index, 'opacity', [11, 20]);
 
   const x = createAnimatedProperty([
@@ -44,7 +45,7 @@ function createPieceLayer(
     // Pieces drift outward as they fall, away from the name on the card.
     ...createIndexes(4).map((step) => ({
       frame: apexFrame + ((endFrame - apexFrame) * step) / 3,
-      value: [apexX + Math.sign(angle) * step * 9 + (step % 2) * direction * 20],
+      value: [step === 0 ? apexX : fallX + (step % 2 === 0 ? -10 : 10) * direction],
       easing: SWAY,
     })),
   ]);

@@ -1,9 +1,9 @@
 import { useId, type ReactNode } from 'react';
-import { Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { GlowGradient } from '../Glow';
 import { createOscillation } from '../loopAnimation';
-import { createIndexes, sampleRange } from '../sampling';
+import { createIndexes, getCyclicItem, sampleRange } from '../sampling';
 import type { LayerProps, SceneryLayer } from './layers';
 import { Sprite } from './Sprite';
 
@@ -13,11 +13,24 @@ const PROP_HEIGHT = 76;
 const PINE_PATH = 'M0-60L9-42H5L15-24H9L21-5H3V6H-3V-5H-21L-9-24H-15L-5-42H-9Z';
 const CANE_PATH = 'M0 10V-42C0-58 20-58 20-42';
 
-/** One pine, house or candy cane, standing on the origin. */
+/** One pine, house, lollipop or candy cane, standing on the origin. */
 function HillProp({ kind, color, detailColor, index }: HillProps & { index: number }): ReactNode {
+  if (kind === 'canes' && index % 2 === 1) {
+    return (
+      <G fill="none" strokeLinecap="round">
+        <Path d="M0 10V-30" stroke={color} strokeWidth={4} />
+        <Circle cy={-40} r={16} fill={color} />
+        <Path
+          d="M0-40a2.500 2.500 0 0 1 5 0a5 5 0 0 1-10 0a8 8 0 0 1 16 0a11.500 11.500 0 0 1-23 0"
+          stroke={detailColor}
+          strokeWidth={3}
+        />
+      </G>
+    );
+  }
   if (kind === 'canes') {
     return (
-      <G transform={`scale(${index % 2 === 0 ? 1 : -1} 1) rotate(7)`} fill="none" strokeWidth={8}>
+      <G transform="translate(-6 0) rotate(-5)" fill="none" strokeWidth={8}>
         <Path d={CANE_PATH} stroke={color} strokeLinecap="round" />
         <Path d={CANE_PATH} stroke={detailColor} strokeDasharray="5 7" />
       </G>
@@ -42,7 +55,7 @@ function HillProp({ kind, color, detailColor, index }: HillProps & { index: numb
 }
 
 export function Hill({ layer, layout }: LayerProps<'hill'>): ReactNode {
-  const { width, scale } = layout;
+  const { width, groundScale: scale } = layout;
   const height = (layer.height + PROP_HEIGHT + 14) * scale;
   const getRidgeY = (x: number): number =>
     height - (layer.height + 14 * Math.sin(layer.phase + x / (70 * scale))) * scale;
@@ -71,7 +84,7 @@ export function Hill({ layer, layout }: LayerProps<'hill'>): ReactNode {
 }
 
 export function Mountains({ layer, layout }: LayerProps<'mountains'>): ReactNode {
-  const height = layer.height * layout.scale;
+  const height = layer.height * layout.groundScale;
   return (
     <Sprite x={0} y={layout.height - height} width={layout.width} height={height}>
       <G transform={`scale(${layout.width / 390} ${height / 200})`}>
@@ -88,63 +101,74 @@ export function Mountains({ layer, layout }: LayerProps<'mountains'>): ReactNode
   );
 }
 
-/** One row of flames a color, from the tallest at the back to the shortest in front. */
-export function Flames({ layer, layout }: LayerProps<'flames'>): ReactNode {
-  const idPrefix = useId();
-  const { scale } = layout;
-  const glowHeight = 260 * scale;
+const FLAME_PATH =
+  'M0 0C-40 0-46-34-30-58C-28-50-24-45-19-43C-24-66-10-84 4-100C4-80 24-72 23-50C27-53 30-58 30-64C48-38 40 0 0 0Z';
+
+export function LogFire({ layer, layout }: LayerProps<'logFire'>): ReactNode {
+  const gradientId = useId();
+  const { width, groundScale: scale } = layout;
+  const baseY = layout.height - layer.height * scale;
+  const glowHeight = 170 * scale;
+  const [barkColor, endColor] = layer.logColors;
   return (
     <>
-      <Sprite x={0} y={layout.height - glowHeight} width={layout.width} height={glowHeight}>
-        <GlowGradient id={idPrefix} color={layer.glowColor} opacity={0.75} />
+      <Sprite x={0} y={baseY - glowHeight} width={width} height={glowHeight * 2}>
+        <GlowGradient id={gradientId} color={getCyclicItem(layer.colors, 1)} opacity={0.62} />
         <Ellipse
-          cx={layout.width / 2}
+          cx={width / 2}
           cy={glowHeight}
-          rx={layout.width}
+          rx={Math.min(width / 2, 220 * scale)}
           ry={glowHeight}
-          fill={`url(#${idPrefix})`}
+          fill={`url(#${gradientId})`}
         />
       </Sprite>
-      {layer.colors.map((color, row) => {
-        const height = (160 - row * 40) * scale;
-        const margin = 16 * scale;
-        const width = layout.width + 2 * margin;
-        const spacing = (62 - row * 8) * scale;
-        const shift = (row % 2 === 0 ? 6 : -6) * scale;
+      {layer.colors.map((color, index) => {
+        const size = (74 - index * 20) * scale;
+        const direction = index % 2 === 0 ? 1 : -1;
         const keyframes = {
-          from: { transform: [{ translateX: -shift }, { translateY: 0 }] },
-          to: { transform: [{ translateX: shift }, { translateY: 12 * scale }] },
+          from: { transform: [{ rotate: `${-4 * direction}deg` }, { scaleY: 0.88 }] },
+          to: { transform: [{ rotate: `${4 * direction}deg` }, { scaleY: 1.04 }] },
         };
         return (
+          // Twice as high as the flame, which puts the pivot at the flame's base.
           <Sprite
             key={color}
-            x={-margin}
-            y={layout.height - height}
-            width={width}
-            height={height}
-            animation={createOscillation(keyframes, 1100 - row * 190, row * 0.3)}
+            x={(width - size) / 2}
+            y={baseY - size}
+            width={size}
+            height={size * 2}
+            animation={createOscillation(keyframes, 720 - index * 150, index * 0.3)}
           >
-            <Defs>
-              <LinearGradient id={`${idPrefix}${row}`} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset={0} stopColor={color} stopOpacity={0.35} />
-                <Stop offset={0.7} stopColor={color} />
-              </LinearGradient>
-            </Defs>
-            {createIndexes(Math.ceil(width / spacing) + 1).map((index) => {
-              const scaleX = (spacing / 60) * (index % 2 === 0 ? 1 : -1);
-              const scaleY = (height / 100) * sampleRange(index + row * 5, 'size', [0.55, 1]);
-              return (
-                <Path
-                  key={index}
-                  d="M-42 0C-52-30-20-40-24-62C-14-58-10-52-9-46C0-62-12-80 6-100C6-76 30-66 26-42C30-44 33-48 34-54C46-36 48-16 42 0Z"
-                  transform={`translate(${index * spacing} ${height}) scale(${scaleX} ${scaleY})`}
-                  fill={`url(#${idPrefix}${row})`}
-                />
-              );
-            })}
+            <Path
+              d={FLAME_PATH}
+              transform={`translate(${size / 2} ${size}) scale(${(size / 100) * direction} ${size / 100})`}
+              fill={color}
+            />
           </Sprite>
         );
       })}
+      <Sprite
+        x={width / 2 - 56 * scale}
+        y={baseY - 20 * scale}
+        width={112 * scale}
+        height={40 * scale}
+      >
+        {[1, -1].map((direction) => (
+          <G
+            key={direction}
+            transform={`scale(${scale}) translate(56 20) scale(${direction} 1) rotate(11)`}
+          >
+            <Rect x={-44} y={-7} width={88} height={14} rx={7} fill={barkColor} />
+            <Path
+              d="M-30-2H-4M6 2H26"
+              stroke={endColor}
+              strokeOpacity={0.4}
+              strokeLinecap="round"
+            />
+            <Ellipse cx={39} rx={5.5} ry={7} fill={endColor} />
+          </G>
+        ))}
+      </Sprite>
     </>
   );
 }

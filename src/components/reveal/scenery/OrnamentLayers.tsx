@@ -22,6 +22,11 @@ const BAUBLE_POSITIONS = {
   ],
 };
 
+const SWING_KEYFRAMES = {
+  from: { transform: [{ rotate: '-3deg' }] },
+  to: { transform: [{ rotate: '3deg' }] },
+};
+
 export function Baubles({ layer, layout }: LayerProps<'baubles'>): ReactNode {
   const idPrefix = useId();
   const { openArea, scale } = layout;
@@ -29,26 +34,17 @@ export function Baubles({ layer, layout }: LayerProps<'baubles'>): ReactNode {
     const [lightColor, darkColor] = getCyclicItem(layer.colors, index);
     const radius = position.radius * scale;
     const length = position.length * scale;
+    // The sprite extends as far above the top edge as below it, which puts its pivot on that edge.
     const height = length + radius * 2 + 1;
-    // The translations move the pivot from the sprite's center to the top of the thread.
-    const createPose = (degrees: number) =>
-      ({
-        transform: [
-          { translateY: -height / 2 },
-          { rotate: `${degrees}deg` },
-          { translateY: height / 2 },
-        ],
-      }) as const;
-    const keyframes = { from: createPose(-3), to: createPose(3) };
     return (
       <Sprite
         key={index}
         x={openArea.x + openArea.width * position.x - radius}
-        y={-1}
+        y={-height}
         width={radius * 2}
-        height={height}
+        height={height * 2}
         animation={createOscillation(
-          keyframes,
+          SWING_KEYFRAMES,
           1500 + position.length * 8,
           sampleRange(index, 'phase'),
         )}
@@ -59,8 +55,12 @@ export function Baubles({ layer, layout }: LayerProps<'baubles'>): ReactNode {
             <Stop offset={1} stopColor={darkColor} />
           </RadialGradient>
         </Defs>
-        <Path d={`M${radius} 0V${length}`} stroke={layer.threadColor} strokeOpacity={0.55} />
-        <G transform={`translate(${radius} ${length + radius}) scale(${radius / 20})`}>
+        <Path
+          d={`M${radius} ${height - 2}v${length}`}
+          stroke={layer.threadColor}
+          strokeOpacity={0.55}
+        />
+        <G transform={`translate(${radius} ${height + length + radius}) scale(${radius / 20})`}>
           <Rect x={-4.5} y={-25} width={9} height={7} rx={2} fill={layer.threadColor} />
           <Circle r={20} fill={`url(#${idPrefix}${index})`} />
           <Path
@@ -101,7 +101,7 @@ export function StringLights({ layer, layout }: LayerProps<'stringLights'>): Rea
   const wire = createIndexes(25).map((index) => getPoint(index / 24));
   const bulbCount = Math.max(2, Math.min(8, Math.round(area.width / (44 * scale))));
   const radius = 34 * scale;
-  const keyframes = { from: { opacity: 0.45 }, to: { opacity: 1 } };
+  const keyframes = { from: { opacity: 0.62 }, to: { opacity: 1 } };
   return (
     <>
       <Sprite x={0} y={0} width={width} height={depth + 2}>

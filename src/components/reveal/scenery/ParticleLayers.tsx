@@ -103,14 +103,24 @@ function createParticleAnimation(
   return createLoop(keyframes, 5500 * slowness, phase);
 }
 
+/** Maps `fraction` from the range 0 to 1 into the outer fifths of that range. */
+function moveToEdges(fraction: number): number {
+  return fraction * 0.4 + (fraction < 0.5 ? 0 : 0.6);
+}
+
 export function Particles({ layer, layout }: LayerProps<'particles'>): ReactNode {
   const { openArea } = layout;
+  // Next to a screen's centered text, these shapes would read as punctuation.
+  const avoidsCenter =
+    layout.variant === 'screen' && (layer.shape === 'sparkle' || layer.shape === 'snowflake');
   // Gives the particle layers of one scene different positions.
   const firstIndex = layer.size[1] * 7;
   return createIndexes(Math.ceil(layer.count * layout.density)).map((offset) => {
     const index = firstIndex + offset;
     const size = Math.round(sampleRange(index, 'size', layer.size) * layout.scale);
-    const x = openArea.x + sampleRange(index, 'x', [0, openArea.width - size]);
+    const fraction = sampleRange(index, 'x');
+    const x =
+      openArea.x + (avoidsCenter ? moveToEdges(fraction) : fraction) * (openArea.width - size);
     const y = openArea.y + sampleRange(index, 'y', [0, openArea.height - size]);
     const animation = createParticleAnimation(layer, layout, index, y);
     return (

@@ -26,10 +26,10 @@ function Curtain({ color, opacity, width, height, rayCount, phase }: CurtainProp
       {createIndexes(rayCount).map((index) => {
         const x = (index + 0.5) * spacing;
         const baseY = height * (0.7 + 0.15 * Math.sin(phase + (x / width) * 7));
-        const length = height * sampleRange(index, 'size', [0.2, 0.32]);
+        const length = height * sampleRange(index, 'size', [0.22, 0.34]);
         return (
           <G key={index}>
-            <Ellipse cx={x} cy={baseY - length * 0.62} rx={spacing * 1.7} ry={length} />
+            <Ellipse cx={x} cy={baseY - length * 0.6} rx={spacing * 2.2} ry={length} />
             {index % 2 === 0 && <Ellipse cx={x} cy={baseY} rx={spacing * 4} ry={height * 0.11} />}
           </G>
         );

@@ -22,7 +22,8 @@ interface LayerFields {
   baubles: { colors: NonEmptyList<readonly [light: string, dark: string]>; threadColor: string };
   stringLights: { colors: Colors; wireColor: string };
   peppermints: { colors: Colors; baseColor: string };
-  flames: { colors: Colors; glowColor: string };
+  /** `colors` run from the outer flame to the inner one. `height` is that of its base. */
+  logFire: { colors: Colors; logColors: readonly [bark: string, end: string]; height: number };
   mountains: { color: string; snowColor: string; height: number };
   hill: {
     color: string;
@@ -52,6 +53,8 @@ export interface SceneLayout {
   height: number;
   /** Multiplies a layer's sizes. */
   scale: number;
+  /** Replaces `scale` for the landscape, which has to stay below the hint on a short screen. */
+  groundScale: number;
   /** Multiplies a layer's counts. At most 1, which bounds the number of animated views. */
   density: number;
   /** Where ornaments may be drawn. In a banner it excludes the text, the buttons and the gift. */
@@ -65,6 +68,8 @@ export interface LayerProps<Kind extends keyof LayerFields> {
 
 const REFERENCE_WIDTH = 390;
 const REFERENCE_HEIGHT = 844;
+const MIN_SCALE = 0.24;
+const MAX_SCALE = 1.2;
 /** A banner at least this high is a screen header, with buttons in its top corners. */
 const MIN_HEADER_HEIGHT = 150;
 const HEADER_BUTTON_INSET = 76;
@@ -75,9 +80,12 @@ export function createSceneLayout(
   width: number,
   height: number,
 ): SceneLayout {
-  const size = { variant, width, height };
+  const groundScale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, (height - 200) / 644));
+  const size = { variant, width, height, groundScale };
   if (variant === 'screen') {
-    const scale = Math.min(1.2, Math.max(0.26, Math.min(width / REFERENCE_WIDTH, height / 760)));
+    // A wide preview shows the scene larger than its height alone would allow.
+    const fittingScale = Math.min(width / REFERENCE_WIDTH, Math.max(0.45, height / 760));
+    const scale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, fittingScale));
     const density = (width * height) / (REFERENCE_WIDTH * REFERENCE_HEIGHT * scale ** 2);
     return {
       ...size,
