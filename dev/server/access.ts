@@ -80,22 +80,23 @@ export function changeAsOrganizer(
   return toGroupResponse(group, device);
 }
 
-/** Checks the join code and registers the secret in the group. */
+/** Checks the join code, runs `operation`, and registers the secret if that succeeds. */
 export function registerDevice(
   request: ResourceRequest & { body: { joinCode: string; deviceId: string } },
+  operation: (access: Access) => void,
 ): Access {
   const { store, secret, path, body } = request;
   const group = getGroup(store, path.id);
   if (body.joinCode !== group.joinCode) throw new RequestError('forbidden', 'joinCode');
-  if (!group.devicesBySecret.has(secret)) {
-    group.devicesBySecret.set(secret, {
-      deviceId: body.deviceId,
-      isOrganizer: false,
-      participantId: null,
-      revokedParticipantId: null,
-    });
-  }
-  return authenticateSecret(group, secret);
+  const device = group.devicesBySecret.get(secret) ?? {
+    deviceId: body.deviceId,
+    isOrganizer: false,
+    participantId: null,
+    revokedParticipantId: null,
+  };
+  operation({ group, device });
+  group.devicesBySecret.set(secret, device);
+  return { group, device };
 }
 
 /** Returns the records of all secrets that the phone of `device` has registered. */

@@ -47,21 +47,34 @@ function deleteOwnJoinRequest({ group, device }: Access): void {
   group.joinRequests = group.joinRequests.filter((joinRequest) => joinRequest.device !== device);
 }
 
+function claimParticipant(access: Access, participantId: string): void {
+  const { group, device } = access;
+  const isOrganizerPhone = listPhoneRecords(access).some(({ isOrganizer }) => isOrganizer);
+  if (isOrganizerPhone && group.drawId !== null) throw new RequestError('forbidden');
+  if (findClaimant(group, getParticipant(group, participantId).id)) {
+    throw new RequestError('already_claimed', 'participantId');
+  }
+  assertPhoneHasNoClaim(access);
+  bindClaim(device, participantId);
+  deleteOwnJoinRequest(access);
+}
+
+function insertJoinRequest(access: Access, id: string, text: string): void {
+  const { group, device } = access;
+  assertNotDrawn(group);
+  assertPhoneHasNoClaim(access);
+  const name = parseNewName(text, group.participants);
+  deleteOwnJoinRequest(access);
+  group.joinRequests.push({ id, name, status: 'pending', device });
+}
+
 export const claimHandlers = {
   '/groups/{id}/claim': {
     post(request) {
-      const access = registerDevice(request);
-      const { group, device } = access;
       const { participantId } = request.body;
-      if (device.participantId === participantId) return toGroupResponse(group, device);
-      const isOrganizerPhone = listPhoneRecords(access).some(({ isOrganizer }) => isOrganizer);
-      if (isOrganizerPhone && group.drawId !== null) throw new RequestError('forbidden');
-      if (findClaimant(group, getParticipant(group, participantId).id)) {
-        throw new RequestError('already_claimed', 'participantId');
-      }
-      assertPhoneHasNoClaim(access);
-      bindClaim(device, participantId);
-      deleteOwnJoinRequest(access);
+      const { group, device } = registerDevice(request, (access) => {
+        if (access.device.participantId !== participantId) claimParticipant(access, participantId);
+      });
       request.store.publishEvent(group.id, 'changed');
       return toGroupResponse(group, device);
     },
@@ -91,17 +104,11 @@ export const claimHandlers = {
 
   '/groups/{id}/join-requests': {
     post(request) {
-      const access = registerDevice(request);
-      const { group, device } = access;
-      const { id } = request.body;
-      if (!findJoinRequest(group, id)) {
-        assertNotDrawn(group);
-        assertPhoneHasNoClaim(access);
-        const name = parseNewName(request.body.name, group.participants);
-        deleteOwnJoinRequest(access);
-        group.joinRequests.push({ id, name, status: 'pending', device });
-        request.store.publishEvent(group.id, 'changed');
-      }
+      const { id, name } = request.body;
+      const access = registerDevice(request, (requester) => {
+        if (!findJoinRequest(requester.group, id)) insertJoinRequest(requester, id, name);
+      });
+      request.store.publishEvent(access.group.id, 'changed');
       return getOwnJoinRequest(access, id);
     },
   },
