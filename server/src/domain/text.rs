@@ -68,9 +68,10 @@ impl From<WishItem> for String {
     }
 }
 
-/// Applies NFC, collapses and trims whitespace, then checks the characters and the length.
+/// Drops invisible characters, applies NFC and collapses whitespace, then validates the result.
 fn parse_text(input: &str, max_length: usize) -> Result<String, InvalidValue> {
-    let composed: String = input.nfc().collect();
+    let composed: String =
+        input.chars().filter(|&character| !is_invisible(character)).nfc().collect();
     let text = composed.split_whitespace().collect::<Vec<_>>().join(" ");
     if text.chars().any(char::is_control) {
         return Err(InvalidValue::new("must not contain control characters"));
@@ -82,6 +83,14 @@ fn parse_text(input: &str, max_length: usize) -> Result<String, InvalidValue> {
         )));
     }
     Ok(text)
+}
+
+/// Zero-width spaces and direction marks, which would let two names look identical.
+fn is_invisible(character: char) -> bool {
+    matches!(
+        character,
+        '\u{200b}' | '\u{200e}' | '\u{200f}' | '\u{202a}'..='\u{202e}' | '\u{2060}' | '\u{2066}'..='\u{2069}' | '\u{feff}'
+    )
 }
 
 #[cfg(test)]
@@ -101,6 +110,11 @@ mod tests {
     fn length_counts_code_points_after_composition() {
         assert_eq!(parse_text("e\u{301}🎁", 2).unwrap(), "é🎁");
         assert!(parse_text("e\u{301}🎁a", 2).is_err());
+    }
+
+    #[test]
+    fn invisible_characters_are_dropped() {
+        assert_eq!(parse_text("\u{feff}A\u{200b}na\u{202e}", 30).unwrap(), "Ana");
     }
 
     #[test]

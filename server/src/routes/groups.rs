@@ -70,10 +70,13 @@ pub async fn create_group(
                     claims::bind_claim(connection, group_id, participant.id, secret).await?;
                 }
             } else if groups::has_group(connection, group_id).await? {
-                access::get_access(connection, group_id, secret)
-                    .await?
-                    .device
-                    .require_organizer()?;
+                if !access::get_access(connection, group_id, secret).await?.device.is_organizer {
+                    return Err(ApiError::new(
+                        Forbidden,
+                        "id belongs to another organizer's group",
+                    )
+                    .with_field("id"));
+                }
             } else {
                 return Err(ApiError::new(JoinCodeTaken, "joinCode belongs to another group")
                     .with_field("joinCode"));
