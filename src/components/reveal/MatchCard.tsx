@@ -40,7 +40,6 @@ function Portrait({
     <View aria-hidden style={{ width: size, height: size }}>
       <View className="flex-1 rounded-pill border-2 p-1" style={{ borderColor: card.accent }}>
         <View className="flex-1 items-center justify-center overflow-hidden rounded-pill">
-          {' '}
           <LinearGradient
             colors={[card.accentShade, card.accent]}
             style={StyleSheet.absoluteFill}

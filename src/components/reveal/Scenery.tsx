@@ -70,6 +70,7 @@ export const Scenery = memo(function Scenery({
   return (
     <View
       aria-hidden
+      testID="scenery"
       style={styles.container}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
     >
