@@ -50,9 +50,10 @@ export function DrawBox({ wrap, size, elapsedMs, shake, completion }: DrawBoxPro
     const lift = opening - getProgress(elapsedMs.get(), TIMELINE.closeLid) ** 2;
     return {
       transform: [
-        { translateX: lift * size * 0.25 },
-        { translateY: -lift * size * 0.25 },
-        { rotate: `${lift * 48}deg` },
+        { translateX: lift * size * 0.2 },
+        { translateY: -lift * size * 0.2 },
+        { rotate: `${lift * 40}deg` },
+        { scale: 1 - lift * 0.14 },
       ],
     };
   });

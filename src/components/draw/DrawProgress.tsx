@@ -1,9 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LightStatusBar } from '@/components/app/LightStatusBar';
 import { RevealFooter } from '@/components/reveal/RevealFooter';
 import { REVEAL_STYLES } from '@/components/reveal/revealStyles';
 import { Scenery } from '@/components/reveal/Scenery';
@@ -20,6 +20,8 @@ import { TIMELINE_DURATION_MS } from './drawTimeline';
 const REDUCED_MOTION_DURATION_MS = 800;
 /** Reserved from the start, so that the gift keeps its position when the button appears. */
 const FOOTER_HEIGHT = 80;
+/** Keeps the title below the ornaments at the top of the scenery. */
+const TITLE_OFFSET_RATIO = 0.07;
 const COMPLETE_TITLE = 'Names are drawn';
 
 function NextStepButton({ group }: { group: Group }): ReactElement {
@@ -61,6 +63,7 @@ function NextStepButton({ group }: { group: Group }): ReactElement {
 export function DrawProgress({ group, isDrawn }: { group: Group; isDrawn: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : TIMELINE_DURATION_MS;
   const [hasAnimationEnded, setHasAnimationEnded] = useState(false);
   const isComplete = isDrawn && hasAnimationEnded;
@@ -88,10 +91,14 @@ export function DrawProgress({ group, isDrawn }: { group: Group; isDrawn: boolea
         backgroundColor: REVEAL_STYLES[group.revealStyle].gradient[0],
       }}
     >
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Scenery styleId={group.revealStyle} variant="screen" isAnimated />
       <IconButton variant="glass" icon="close" label="Close" onPress={() => navigation.goBack()} />
-      <Animated.View key={String(isComplete)} entering={FADE_IN}>
+      <Animated.View
+        key={String(isComplete)}
+        entering={FADE_IN}
+        style={{ marginTop: height * TITLE_OFFSET_RATIO }}
+      >
         <Text role="heading" variant="title" color="white" className="text-center">
           {isComplete ? COMPLETE_TITLE : 'Drawing names…'}
         </Text>

@@ -107,7 +107,7 @@ export function getConfirmationContent(
   return {
     illustration: <Gift styleId={revealStyle} size={84} />,
     title: `Draw names for ${formatCount(participants.length, 'person', 'people')}?`,
-    message: 'After the draw, people and exclusions can’t change.',
+    message: 'This locks the people and exclusions.',
     children: (
       <>
         {hasUnclaimed && (

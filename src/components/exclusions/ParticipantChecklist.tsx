@@ -5,6 +5,7 @@ import { filterByName } from '@/lib/domain/text';
 import type { Participant } from '@/lib/domain/types';
 import { Avatar } from '@/ui/Avatar';
 import { CardSegment } from '@/ui/Card';
+import { playSelectionHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { ScreenList } from '@/ui/Screen';
@@ -25,23 +26,22 @@ const ChecklistRow = memo(function ChecklistRow({
   onToggle,
 }: ChecklistRowProps): ReactElement {
   return (
-    <View className={isSelected ? 'bg-accentTint' : 'bg-surface'}>
-      <Row
-        role="checkbox"
-        aria-checked={isSelected}
-        aria-label={name}
-        title={name}
-        leading={<Avatar name={name} photo={photo} />}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={isSelected ? 'accentText' : 'borderStrong'}
-          />
-        }
-        onPress={() => onToggle(id)}
-      />
-    </View>
+    <Row
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={name}
+      title={name}
+      leading={<Avatar name={name} photo={photo} />}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isSelected ? 'accentText' : 'borderStrong'}
+        />
+      }
+      playHaptic={playSelectionHaptic}
+      onPress={() => onToggle(id)}
+    />
   );
 });
 

@@ -62,12 +62,15 @@ export function analyzeDraw<Person extends { id: string }, Pair extends Exclusio
 
   const exclusion = findBlockingExclusion(graph, matching, exclusions);
   const mostConstrainedGiver = conflict.givers[0]!;
+  const receivers = getConflictReceivers(graph, conflict);
+  // The search stops at one giver too many. Listing all who share the limit names a whole household.
+  const givers = graph.giverOrder.filter((giver) =>
+    graph.allowedReceivers[giver]!.every((receiver) => receivers.has(receiver)),
+  );
   return {
     status: 'impossible',
-    conflictingGivers: conflict.givers.map(getPerson),
-    availableReceivers: [...getConflictReceivers(graph, conflict)]
-      .sort(compareIndexes)
-      .map(getPerson),
+    conflictingGivers: givers.map(getPerson),
+    availableReceivers: [...receivers].sort(compareIndexes).map(getPerson),
     mostConstrained: getPerson(mostConstrainedGiver),
     mostConstrainedReceiverCount: graph.allowedReceivers[mostConstrainedGiver]!.length,
     blocking: exclusion && {

@@ -38,6 +38,12 @@ it('describes a participant without an allowed receiver', () => {
   );
 });
 
+it('counts every member of an oversized household', () => {
+  expect(describeConflict(analyzeImpossible(createHouseholdConstraints([7, 2])))).toBe(
+    'Ana, Ben, Chloé and 4 others can only give to Hana and Ivo. That’s 7 gifts for 2 people.',
+  );
+});
+
 it('suggests adding participants if no single exclusion is blocking', () => {
   const analysis = analyzeImpossible(createHouseholdConstraints([7, 2]));
   expect(describeRemedy(analysis)).toBe('Remove some exclusions, or add 5 more people.');

@@ -25,7 +25,8 @@ export function formatMorePeople(count: number): string {
 export function describeConflict({ conflictingGivers, availableReceivers }: NamedConflict): string {
   const givers = formatNames(conflictingGivers);
   if (availableReceivers.length === 0) {
-    return `${givers} is kept apart from everyone, so there is nobody to give to.`;
+    const verb = conflictingGivers.length === 1 ? 'is' : 'are';
+    return `${givers} ${verb} kept apart from everyone, so there is nobody to give to.`;
   }
   const receiverCount = formatCount(availableReceivers.length, 'person', 'people');
   return `${givers} can only give to ${formatNames(availableReceivers)}. That’s ${conflictingGivers.length} gifts for ${receiverCount}.`;
