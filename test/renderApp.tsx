@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import type { Services } from '@/lib/device/Services';
@@ -17,4 +17,9 @@ export async function renderApp(services: Services) {
 
 export async function tapButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Replaces the text of the input named `label`, as a paste would. */
+export async function enterText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
