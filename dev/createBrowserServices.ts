@@ -23,6 +23,8 @@ import { createStandInStore, type StandInStore } from './standIns/standInState';
 const STATE_KEY = 'giftwink.standIns';
 const SERVER_URL_KEY = 'giftwink.serverUrl';
 const DELIVERY_INTERVAL_MS = 1000;
+/** react-native-web ignores the white `thumbColor` of a switch that is on. */
+const SWITCH_THUMB_CSS = 'div:has(+ input[role=switch]) { background-color: white !important; }';
 
 function createPersistentStore(): StandInStore {
   const store = createStandInStore(JSON.parse(localStorage.getItem(STATE_KEY) ?? '{}'));
@@ -42,6 +44,8 @@ export function createBrowserServices(): Services {
   // By default the Lottie player loads its WebAssembly module from a CDN.
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves it to a URL.
   setWasmUrl(require('@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm'));
+
+  document.head.insertAdjacentHTML('beforeend', `<style>${SWITCH_THUMB_CSS}</style>`);
 
   const store = createPersistentStore();
   const standIns = createStandIns(store, {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { showErrorToast } from '@/hooks/useAction';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getMessageForCode } from '@/lib/domain/errors';
 import type { Group, Participant } from '@/lib/domain/types';
 import { Avatar } from '@/ui/Avatar';
-import { Chip } from '@/ui/Chip';
+import { Chip, type ChipProps } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { PressableScale } from '@/ui/PressableScale';
 import { Text } from '@/ui/Text';
@@ -13,6 +15,12 @@ import { usePalette } from '@/ui/theme';
 import { usePhotoEditor } from './usePhotoEditor';
 
 const AVATAR_SIZE = 112;
+const SAVING_CHIP: ChipProps = { icon: 'cloud-upload-outline', label: 'Saving…' };
+const WAITING_CHIP: ChipProps = {
+  icon: 'cloud-offline-outline',
+  tone: 'warning',
+  label: 'Waiting for connection',
+};
 
 interface PhotoFieldProps {
   group: Group;
@@ -23,6 +31,7 @@ interface PhotoFieldProps {
 export function PhotoField({ group, participant }: PhotoFieldProps): ReactElement {
   const { name, photo, photoDelivery } = participant;
   const { onAccent } = usePalette();
+  const isOnline = useIsOnline();
   const { openMenu, isPending } = usePhotoEditor(group, participant);
   const label = photo ? 'Change photo' : 'Add a photo';
 
@@ -33,7 +42,7 @@ export function PhotoField({ group, participant }: PhotoFieldProps): ReactElemen
         aria-busy={isPending}
         disabled={isPending}
         className="items-center gap-2.5"
-        onPress={() => void openMenu()}
+        onPress={() => void openMenu().catch(showErrorToast)}
       >
         <View>
           <Avatar name={name} photo={photo} size={AVATAR_SIZE} />
@@ -49,9 +58,7 @@ export function PhotoField({ group, participant }: PhotoFieldProps): ReactElemen
           {label}
         </Text>
       </PressableScale>
-      {photoDelivery.status === 'queued' && (
-        <Chip icon="cloud-offline-outline" tone="warning" label="Waiting for connection" />
-      )}
+      {photoDelivery.status === 'queued' && <Chip {...(isOnline ? SAVING_CHIP : WAITING_CHIP)} />}
       {photoDelivery.status === 'refused' && (
         <Text role="alert" variant="secondary" color="danger" className="text-center">
           The group didn’t get this change. {getMessageForCode(photoDelivery.errorCode)}

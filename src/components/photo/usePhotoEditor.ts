@@ -51,12 +51,10 @@ export function usePhotoEditor(group: Group, participant: Participant): PhotoEdi
     }
   }
 
-  const { run, isPending } = useAction(async (choice: PhotoOrigin | 'remove') => {
+  const { run, isPending } = useAction(async (choice: PhotoOrigin | 'remove' | 'settings') => {
+    if (choice === 'settings') return systemLinks.openSettings();
     if (choice === 'remove') return groups.setPhoto(group.id, participant.id, null);
-    if (choice === 'library' || (await camera.requestPermission())) return replacePhoto(choice);
-    const alternative = await showCameraDeniedDialog();
-    if (alternative === 'library') await replacePhoto('library');
-    if (alternative === 'settings') await systemLinks.openSettings();
+    return replacePhoto(choice);
   });
 
   async function openMenu(): Promise<void> {
@@ -69,7 +67,9 @@ export function usePhotoEditor(group: Group, participant: Participant): PhotoEdi
       message: AUDIENCE_MESSAGES[group.mode],
       options: participant.photo ? [...PICK_OPTIONS, REMOVE_OPTION] : PICK_OPTIONS,
     });
-    if (choice !== null) await run(choice);
+    const isCameraDenied = choice === 'camera' && !(await camera.requestPermission());
+    const finalChoice = isCameraDenied ? await showCameraDeniedDialog() : choice;
+    if (finalChoice !== null) await run(finalChoice);
   }
 
   return { openMenu, isPending };

@@ -27,7 +27,7 @@ const STATEMENTS: { icon: IconName; title: string; text: string }[] = [
   },
   {
     icon: 'trash-outline',
-    title: 'Deleted for you',
+    title: 'Deleted automatically',
     text: `A group is erased ${DAYS_KEPT_AFTER_EXCHANGE} days after its exchange, or ${MAX_GROUP_AGE_DAYS} days after it was created if that comes first. This phone erases its copy when you next open the app.`,
   },
 ];

@@ -18,10 +18,10 @@ export function RateAppRow(): ReactElement {
   // The OS may suppress its prompt without reporting that, so the app always responds too.
   function showPromptToast(): void {
     if (storeUrl === null) {
-      return showToast({ message: 'Thank you! If no rating box appeared, try another day.' });
+      return showToast({ message: 'Thank you! If no prompt appeared, try again another day.' });
     }
     showToast({
-      message: 'Thank you! No rating box?',
+      message: 'No prompt appeared?',
       action: {
         label: 'Open store',
         onPress: () => void services.systemLinks.openUrl(storeUrl).catch(showStoreError),

@@ -31,7 +31,7 @@ export function ReminderSection(): ReactElement {
     permission === 'denied' ? systemLinks.openSettings : requestPermission,
   );
 
-  // Before the first group there is nothing to remind of, and its saving shows the prompt.
+  // An `undetermined` permission needs no notice until the first group has prompted for it.
   const isBlocked =
     permission === 'denied' || (permission === 'undetermined' && wasPermissionRequested);
   const time = getReminderInstant(reminderTime, REFERENCE_DAY);
@@ -62,7 +62,7 @@ export function ReminderSection(): ReactElement {
           icon="notifications-off-outline"
           tone="warning"
           title="Notifications are off"
-          message="Giftwink can’t remind you, or tell you when names are drawn."
+          message="You won’t get reminders, or an alert when names are drawn."
         >
           <Button
             label={permission === 'denied' ? 'Open settings' : 'Allow notifications'}

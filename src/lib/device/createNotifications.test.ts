@@ -49,6 +49,15 @@ it('cancels the pending notifications before it schedules date triggers', async 
   );
 });
 
+it('registers an unchanged schedule again only after a failure', async () => {
+  const notifications = createNotifications();
+  expo.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Rejected trigger'));
+  await expect(notifications.replaceSchedule([REMINDER])).rejects.toThrow('Rejected trigger');
+  await notifications.replaceSchedule([REMINDER]);
+  await notifications.replaceSchedule([REMINDER]);
+  expect(expo.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+});
+
 it('reports and clears the tap that launched the app', () => {
   expo.getLastNotificationResponse.mockReturnValueOnce({
     notification: { request: { content: { data: { groupId: 'cousins' } } } },

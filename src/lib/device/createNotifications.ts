@@ -41,6 +41,9 @@ export function createNotifications(): Notifications {
     }),
   });
 
+  /** The schedule that this process last registered in full, as JSON. */
+  let registeredSchedule: string | null = null;
+
   return {
     getPermission: async () => getPermissionStatus(await ExpoNotifications.getPermissionsAsync()),
 
@@ -59,6 +62,10 @@ export function createNotifications(): Notifications {
     },
 
     async replaceSchedule(notifications) {
+      // An unchanged schedule is left alone: a suspension midway would leave it half canceled.
+      const schedule = JSON.stringify(notifications);
+      if (schedule === registeredSchedule) return;
+      registeredSchedule = null;
       await createChannels();
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();
       await Promise.all(
@@ -70,6 +77,7 @@ export function createNotifications(): Notifications {
           }),
         ),
       );
+      registeredSchedule = schedule;
     },
 
     subscribeToTaps(listener) {

@@ -2,7 +2,9 @@ import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { REVEAL_STYLE_IDS } from '@/lib/domain/types';
+import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
 import type { Database } from '@/lib/storage/Database';
+import { parseJson } from '@/lib/storage/parseJson';
 
 /** Each field is one JSON row of `device_state`. A missing or invalid row reads as its default. */
 const deviceStateSchema = z.object({
@@ -36,20 +38,12 @@ export interface DeviceStateStore extends Omit<StoreApi<DeviceState>, 'setState'
   updateState(changes: Partial<DeviceState>): Promise<void>;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 async function readState(database: Database): Promise<DeviceState> {
   const rows = await database.runTransaction((connection) =>
     connection.runQuery<{ key: string; value: string }>('SELECT key, value FROM device_state'),
   );
   return deviceStateSchema.parse(
-    Object.fromEntries(rows.map(({ key, value }) => [key, parseJson(value)])),
+    Object.fromEntries(rows.map(({ key, value }) => [key, parseJson(z.unknown(), value)])),
   );
 }
 
@@ -96,11 +90,5 @@ function createDeviceStateStore(database: Database): DeviceStateStore {
   return { ...store, loadState, updateState };
 }
 
-const storesByDatabase = new WeakMap<Database, DeviceStateStore>();
-
 /** Returns the one store that mirrors the `device_state` table of `database`. */
-export function getDeviceStateStore(database: Database): DeviceStateStore {
-  const store = storesByDatabase.get(database) ?? createDeviceStateStore(database);
-  storesByDatabase.set(database, store);
-  return store;
-}
+export const getDeviceStateStore = memoizeByIdentity(createDeviceStateStore);

@@ -28,7 +28,7 @@ export async function rateApp(services: Services): Promise<'prompt' | 'storePage
   try {
     if (await reviewPrompt.isAvailable()) {
       await reviewPrompt.requestReview();
-      // The user has had their say, so the automatic request waits for a full interval.
+      // A manual request restarts the interval of the automatic one.
       setLastReviewRequest(services).catch(console.warn);
       return 'prompt';
     }

@@ -1,5 +1,6 @@
 import type { Services } from '@/lib/device/Services';
 import { getRepositories } from '@/lib/groups/getRepositories';
+import { memoizeByIdentity } from '@/lib/memoizeByIdentity';
 import { createTaskQueue } from '@/lib/storage/createTaskQueue';
 
 import { announceDraws, isJoinedGroup } from './announceDraws';
@@ -46,14 +47,8 @@ function createNotificationSync(services: Services): NotificationSync {
   return { syncNotifications, requestPermissions };
 }
 
-const syncsByServices = new WeakMap<Services, NotificationSync>();
-
-/** Returns the one instance that the views and the background task share. */
-export function getNotificationSync(services: Services): NotificationSync {
-  const sync = syncsByServices.get(services) ?? createNotificationSync(services);
-  syncsByServices.set(services, sync);
-  return sync;
-}
+/** Returns the one instance for `services`, which the views and the background task share. */
+export const getNotificationSync = memoizeByIdentity(createNotificationSync);
 
 /** The background task: refetches the groups and announces any new draw. */
 export async function checkForDraws(services: Services): Promise<void> {
