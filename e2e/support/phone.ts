@@ -2,19 +2,25 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type {} from '../../dev/devApi';
 
+const LAUNCH_TIMEOUT_MS = 60_000;
 /** Longer than the 1.5 s that open a gift. */
 const HOLD_TIMEOUT_MS = 15_000;
+
+async function waitForHome(page: Page) {
+  await expect(getButton(page, 'New group')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+}
 
 /** Launches the app and waits for Home. `serverUrl` is needed for multi mode only. */
 export async function openApp(page: Page, serverUrl?: string) {
   await page.goto(serverUrl ? `/?server=${encodeURIComponent(serverUrl)}` : '/');
-  await expect(getButton(page, 'New group')).toBeVisible({ timeout: 60_000 });
+  await waitForHome(page);
 }
 
 /** Restarts the app. Its storage stays. */
 export async function restartApp(page: Page) {
   await page.reload();
-  await expect(getButton(page, 'New group')).toBeVisible({ timeout: 60_000 });
+  await waitForHome(page);
 }
 
 /** A string `name` must match in full. */
@@ -56,4 +62,18 @@ export async function holdGift(page: Page) {
   await expect(receiverName).toBeVisible({ timeout: HOLD_TIMEOUT_MS });
   await page.mouse.up();
   return receiverName.innerText();
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Types `names` into the focused entry field, with Return after each. */
+export async function typeNames(page: Page, names: readonly string[]) {
+  await expect(getField(page, 'Add a name')).toBeFocused();
+  for (const name of names) {
+    await page.keyboard.type(name);
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.getByTestId(`participant-${names.at(-1)}`)).toBeVisible();
 }

@@ -9,7 +9,7 @@ const VARIANTS = {
   plain: { className: 'bg-transparent', color: 'textMuted' },
   accent: { className: 'bg-accent', color: 'onAccent' },
   /** For use over scenery. */
-  glass: { className: 'bg-glass', color: 'white' },
+  glass: { className: 'border border-glassBorder bg-glass', color: 'white' },
 } as const satisfies Record<string, { className: string; color: ColorName }>;
 
 interface IconButtonProps {

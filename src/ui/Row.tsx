@@ -13,6 +13,8 @@ interface RowProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'
   subtitle?: string;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
+  /** Truncates a subtitle whose full text is available elsewhere. */
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Defaults to a chevron if the row is pressable. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ export function Row({
   subtitle,
   titleColor = 'text',
   subtitleColor = 'textMuted',
+  subtitleLineCount,
   leading,
   onPress,
   playHaptic = playTapHaptic,
@@ -39,7 +42,7 @@ export function Row({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="secondary" color={subtitleColor}>
+          <Text variant="secondary" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}
@@ -57,6 +60,7 @@ export function Row({
   return (
     <Pressable
       role="button"
+      aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
       className={`${ROW_CLASS_NAME} active:bg-surfaceMuted`}
       onPress={() => {
         playHaptic();

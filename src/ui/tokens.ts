@@ -30,6 +30,7 @@ const LIGHT_PALETTE = {
   black: '#000000',
   ink: '#221A1D',
   glass: '#00000052',
+  glassBorder: '#FFFFFF38',
 };
 
 export type ColorName = keyof typeof LIGHT_PALETTE;

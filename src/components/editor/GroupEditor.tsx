@@ -138,13 +138,15 @@ export function GroupEditor({ group }: { group?: Group }): ReactElement {
             />
           </View>
         </View>
+        <View className="-mt-2">
+          <DeletionNote exchangeDate={values.exchangeDate} expiresAt={expiresAt} />
+        </View>
         {!group && <ModeFields form={form} organizerNameRef={organizerNameRef} />}
         <RevealStylePicker
           label="Reveal style"
           value={values.revealStyle}
           onChange={(revealStyle) => setValues({ revealStyle })}
         />
-        <DeletionNote exchangeDate={values.exchangeDate} expiresAt={expiresAt} />
       </ScreenScroll>
     </Screen>
   );

@@ -15,10 +15,7 @@ export function DeletionNote({ exchangeDate, expiresAt }: DeletionNoteProps): Re
   const deletionDay = formatShortDate(getDeletionDate(expiresAt));
   if (!isDeletedBeforeExchange(exchangeDate, expiresAt)) {
     return (
-      <Footnote
-        icon="shield-checkmark-outline"
-        text={`This group, its photos and wishes are deleted on ${deletionDay}.`}
-      />
+      <Footnote icon="shield-checkmark-outline" text={`Everything is deleted on ${deletionDay}.`} />
     );
   }
   return (

@@ -19,6 +19,8 @@ import { IconButton } from '@/ui/IconButton';
 import { FADE_IN } from '@/ui/motion';
 import { Text } from '@/ui/Text';
 
+import type { HeroPosition } from './useHeroPosition';
+
 const BAR_HEIGHT = 60;
 /** A longer name is set in the smaller heading style. */
 const MAX_TITLE_LENGTH = 20;
@@ -65,13 +67,13 @@ export const GroupHero = memo(function GroupHero({
 });
 
 interface HeroBarProps extends Pick<GroupDetails, 'name' | 'revealStyle'> {
-  /** Once the hero has scrolled, the bar takes its color and shows `name`. */
-  isOpaque: boolean;
+  /** The bar takes the hero's color once that moves, and shows `name` once that is covered. */
+  heroPosition: HeroPosition;
   trailing?: ReactNode;
 }
 
 /** The buttons that float over `GroupHero`. */
-export function HeroBar({ name, revealStyle, isOpaque, trailing }: HeroBarProps): ReactElement {
+export function HeroBar({ name, revealStyle, heroPosition, trailing }: HeroBarProps): ReactElement {
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const [backgroundColor] = REVEAL_STYLES[revealStyle].bannerGradient;
@@ -81,7 +83,7 @@ export function HeroBar({ name, revealStyle, isOpaque, trailing }: HeroBarProps)
       style={{ paddingTop: top, height: top + BAR_HEIGHT }}
     >
       <LightStatusBar />
-      {isOpaque && (
+      {heroPosition !== 'top' && (
         <Animated.View entering={FADE_IN} style={[StyleSheet.absoluteFill, { backgroundColor }]} />
       )}
       <IconButton
@@ -90,7 +92,7 @@ export function HeroBar({ name, revealStyle, isOpaque, trailing }: HeroBarProps)
         label="Back"
         onPress={() => navigation.goBack()}
       />
-      {isOpaque && (
+      {heroPosition === 'covered' && (
         <Text aria-hidden variant="barTitle" color="white" numberOfLines={1} className="shrink">
           {name}
         </Text>

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { WishListRow } from '@/components/wishes/WishListRow';
+import { useIsDeliveryDelayed } from '@/hooks/useIsDeliveryDelayed';
 import { countClaimed, findParticipant } from '@/lib/domain/groupSummary';
 import type { Group } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
@@ -18,6 +19,7 @@ function MemberCards({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
   const { id: groupId, participants } = group;
   const ownParticipant = findParticipant(group, group.viewer.participantId);
+  const isPhotoDelayed = useIsDeliveryDelayed(ownParticipant?.photoDelivery);
   const isOpenToJoin = group.status === 'setup' || countClaimed(group) < participants.length;
   return (
     <>
@@ -41,9 +43,7 @@ function MemberCards({ group }: { group: Group }): ReactElement {
           <Row
             title="My photo"
             subtitle={
-              ownParticipant.photoDelivery.status === 'queued'
-                ? 'Waiting for connection'
-                : 'Shown on your Secret Santa’s card'
+              isPhotoDelayed ? 'Waiting for connection' : 'Shown on your Secret Santa’s card'
             }
             leading={
               ownParticipant.photo ? (

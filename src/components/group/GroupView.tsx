@@ -2,7 +2,6 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { type FlatList, View } from 'react-native';
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useNameEntry } from '@/hooks/useNameEntry';
 import { useReviewPrompt } from '@/hooks/useReviewPrompt';
 import { canEditParticipants, findParticipant, mapExcludedNames } from '@/lib/domain/groupSummary';
@@ -11,6 +10,7 @@ import type { Group, Participant } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { Card, CardSegment } from '@/ui/Card';
+import { EmptyState, IconIllustration } from '@/ui/EmptyState';
 import { EntryRow } from '@/ui/EntryRow';
 import { IconButton } from '@/ui/IconButton';
 import { IconCircle } from '@/ui/IconCircle';
@@ -26,12 +26,13 @@ import { GroupHero, HeroBar } from './GroupHero';
 import { GroupOverview } from './GroupOverview';
 import { ParticipantRow, type ParticipantStatus } from './ParticipantRow';
 import { useGroupMenu } from './useGroupMenu';
+import { useHeroPosition } from './useHeroPosition';
 
 const MAX_EXCLUDED_NAME_COUNT = 3;
 
 function getParticipantStatus(group: Group, participant: Participant): ParticipantStatus | null {
   if (group.mode === 'multi' && !participant.isClaimed) return 'notJoined';
-  if (group.status === 'drawn') return participant.seen ? 'seen' : 'notSeen';
+  if (group.status === 'drawn') return participant.seen ? 'seen' : null;
   return group.mode === 'multi' ? 'joined' : null;
 }
 
@@ -65,7 +66,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   const listRef = useRef<FlatList<Participant>>(null);
   const isEntryFocused = useRef(false);
   const [query, setQuery] = useState('');
-  const [isScrolled, handleScroll] = useIsScrolled();
+  const [heroPosition, handleScroll] = useHeroPosition();
   const openMenu = useGroupMenu(group);
   const nameEntry = useNameEntry(group);
   const canAddNames = canEditParticipants(group);
@@ -86,7 +87,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         <HeroBar
           name={group.name}
           revealStyle={group.revealStyle}
-          isOpaque={isScrolled}
+          heroPosition={heroPosition}
           trailing={
             <IconButton
               variant="glass"
@@ -112,7 +113,8 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         onScroll={handleScroll}
         onContentSizeChange={(_width, height) => {
           // Each added row pushes the entry field down, towards the keyboard.
-          if (isEntryFocused.current) listRef.current?.scrollToOffset({ offset: height });
+          if (isEntryFocused.current && participants.length > 0)
+            listRef.current?.scrollToOffset({ offset: height });
         }}
         ListHeaderComponent={
           <View className="gap-4 pb-2">
@@ -172,7 +174,15 @@ export function GroupView({ group }: { group: Group }): ReactElement {
             ) : (
               <View />
             )}
-            <DeletionNote exchangeDate={group.exchangeDate} expiresAt={group.expiresAt} />
+            {participants.length === 0 ? (
+              <EmptyState
+                illustration={<IconIllustration icon="people-outline" />}
+                title="Who’s taking part?"
+                message="Type each name and press Return."
+              />
+            ) : (
+              <DeletionNote exchangeDate={group.exchangeDate} expiresAt={group.expiresAt} />
+            )}
           </View>
         }
       />

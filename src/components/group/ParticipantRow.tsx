@@ -12,7 +12,6 @@ import { Row } from '@/ui/Row';
 const STATUS_CHIPS = {
   notJoined: { label: 'Not joined', tone: 'neutral' },
   joined: { label: 'Joined', icon: 'checkmark', tone: 'success' },
-  notSeen: { label: 'Not seen', tone: 'neutral' },
   seen: { label: 'Seen', icon: 'checkmark', tone: 'success' },
 } as const satisfies Record<string, ChipProps>;
 
@@ -43,17 +42,23 @@ export const ParticipantRow = memo(function ParticipantRow({
   const { id: participantId, name, photo } = participant;
   const openEditor = (): void =>
     navigation.navigate('ParticipantEditor', { groupId, participantId });
+  const title = isViewer ? `${name} (you)` : name;
+  const chip = status && STATUS_CHIPS[status];
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Row
         testID={`participant-${name}`}
-        title={isViewer ? `${name} (you)` : name}
+        accessible
+        role={isEditable ? 'button' : 'group'}
+        aria-label={[title, chip?.label, subtitle].filter(Boolean).join(', ')}
+        title={title}
         subtitle={subtitle}
+        subtitleLineCount={2}
         leading={<Avatar name={name} photo={photo} />}
         onPress={isEditable ? openEditor : undefined}
         trailing={
           <View className="max-w-[45%] flex-row items-center gap-1">
-            {status !== null && <Chip {...STATUS_CHIPS[status]} />}
+            {chip && <Chip {...chip} />}
             {isEditable && <Icon name="chevron-forward" size={18} color="textMuted" />}
           </View>
         }

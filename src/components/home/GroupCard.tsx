@@ -40,7 +40,7 @@ export const GroupCard = memo(function GroupCard({ group, now }: GroupCardProps)
           <Text variant="heading" color="white">
             {countdown}
           </Text>
-          <Text variant="secondary" color="white">
+          <Text variant="secondary" color="white" className="max-w-[130px]">
             {dateLine}
           </Text>
         </View>

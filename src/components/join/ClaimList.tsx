@@ -4,10 +4,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { DeletionNote } from '@/components/group/DeletionNote';
 import { GroupHero, HeroBar } from '@/components/group/GroupHero';
+import { useHeroPosition } from '@/components/group/useHeroPosition';
 import { confirmIdentity } from '@/components/reveal/confirmIdentity';
 import { showErrorToast, useAction } from '@/hooks/useAction';
 import { useGroup } from '@/hooks/useGroups';
-import { useIsScrolled } from '@/hooks/useIsScrolled';
 import { useRepositories } from '@/hooks/useServices';
 import { filterByName } from '@/lib/domain/text';
 import type { GroupPreview, NamedEntry } from '@/lib/domain/types';
@@ -38,7 +38,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
   const [query, setQuery] = useState('');
   const [pendingId, setPendingId] = useState<string | null>(null);
   const [isRequestSheetVisible, setIsRequestSheetVisible] = useState(false);
-  const [isScrolled, handleScroll] = useIsScrolled();
+  const [heroPosition, handleScroll] = useHeroPosition();
   const claimName = useAction(memberships.claimName, (error) => {
     showErrorToast(error);
     onRefresh();
@@ -63,7 +63,11 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
   return (
     <Screen
       header={
-        <HeroBar name={preview.name} revealStyle={preview.revealStyle} isOpaque={isScrolled} />
+        <HeroBar
+          name={preview.name}
+          revealStyle={preview.revealStyle}
+          heroPosition={heroPosition}
+        />
       }
       footer={
         !isOrganizer && (

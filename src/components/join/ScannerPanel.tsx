@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-import { extractJoinCode, isJoinCode } from '@/lib/domain/joinCode';
+import { isJoinCode } from '@/lib/domain/joinCode';
 import { Notice } from '@/ui/Notice';
 
 /** The camera with a viewfinder. It keeps scanning until it sees a join code. */
@@ -11,8 +11,7 @@ export function ScannerPanel({ onCode }: { onCode(joinCode: string): void }): Re
   const [hasSeenOtherCode, setHasSeenOtherCode] = useState(false);
 
   function handleScan(text: string): void {
-    const code = extractJoinCode(text);
-    if (isJoinCode(code)) onCode(code);
+    if (isJoinCode(text)) onCode(text);
     else setHasSeenOtherCode(true);
   }
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
+import { useIsDeliveryDelayed } from '@/hooks/useIsDeliveryDelayed';
 import { useWishAutosave } from '@/hooks/useWishList';
 import { LIMITS } from '@/lib/domain/limits';
 import { LINE_BREAK } from '@/lib/domain/pastedList';
@@ -15,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast';
 
 import { SaveStatus } from './SaveStatus';
+import { WishIdeas } from './WishIdeas';
 
 const SAVED_CHIP: ChipProps = { label: 'Saved', icon: 'checkmark', tone: 'success' };
 const SAVING_CHIP: ChipProps = { label: 'Saving…' };
@@ -38,10 +40,12 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
     toWishRows(wishList).map((text, key) => ({ key, text })),
   );
   const nextKey = useRef(rows.length);
+  const entryRef = useRef<TextInput>(null);
   const [entryText, setEntryText] = useState('');
   const texts = [...rows.map(({ text }) => text), entryText];
   const results = validateWishRows(texts);
   const autosave = useWishAutosave(groupId, participantId, texts);
+  const isDelayed = useIsDeliveryDelayed(wishList.delivery);
   const wishCount = results.filter((result) => result?.error === null).length;
 
   function submitEntry(text: string): void {
@@ -60,7 +64,7 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
   function getStatusChip(): ChipProps | null {
     if (autosave.status === 'failed' || wishList.delivery.status === 'refused') return null;
     if (autosave.status === 'saving') return SAVING_CHIP;
-    if (wishList.delivery.status === 'queued') return QUEUED_CHIP;
+    if (wishList.delivery.status === 'queued') return isDelayed ? QUEUED_CHIP : SAVING_CHIP;
     return wishCount > 0 ? SAVED_CHIP : null;
   }
   const statusChip = getStatusChip();
@@ -107,6 +111,7 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
           {(rows.length < LIMITS.wishCount || entryText !== '') && (
             <EntryRow
               key="entry"
+              ref={entryRef}
               label="Add a wish"
               placeholder="Add a wish"
               autoFocus={rows.length === 0}
@@ -122,6 +127,14 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
           )}
         </RowGroup>
       </View>
+      {rows.length === 0 && entryText === '' && (
+        <WishIdeas
+          onPick={(idea) => {
+            setEntryText(idea);
+            entryRef.current?.focus();
+          }}
+        />
+      )}
     </>
   );
 }
