@@ -67,6 +67,7 @@ test('organizer', async ({ page, server, createPhone }) => {
   await getField(latecomer, 'Your name').fill('Zoe');
   await captureScreen(latecomer, 'claim-not-listed');
   await tapButton(latecomer, 'Send request');
+  await expect(getText(latecomer, 'Withdraw request')).toBeVisible();
   await captureScreen(latecomer, 'member-request-pending');
   await captureScreen(page, 'organizer-join-request');
   await tapButton(page, 'Decline Zoe');
@@ -79,6 +80,7 @@ test('organizer', async ({ page, server, createPhone }) => {
   await captureScreen(page, 'organizer-release');
   await openGroup(member, group.name);
   await tapSheetButton(page, /^New phone/);
+  await expect(getText(member, 'Your name was released')).toBeVisible();
   await captureScreen(member, 'member-released');
 });
 
@@ -95,6 +97,7 @@ test('member', async ({ page, context, server, createPhone }) => {
   await captureScreen(page, 'claim');
   await tapButton(page, 'Lea');
   await tapSheetButton(page, 'Yes, I’m Lea');
+  await expect(getText(page, 'You’re in, Lea!')).toBeVisible();
   await captureScreen(page, 'welcome');
   await tapButton(page, 'Later');
   await captureScreen(page, 'member-waiting');

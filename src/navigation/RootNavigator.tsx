@@ -28,7 +28,7 @@ import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { WishListScreen } from '@/screens/WishListScreen';
 import { usePalette } from '@/ui/theme';
 
-import type { RouteParams } from './routes';
+import { getGroupRoutes, type RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -44,10 +44,7 @@ export function RootNavigator(): ReactElement {
   const [isReady, setIsReady] = useState(false);
 
   function openGroup(groupId: string): void {
-    navigationRef.reset({
-      index: 1,
-      routes: [{ name: 'Home' }, { name: 'Group', params: { groupId } }],
-    });
+    navigationRef.reset({ routes: getGroupRoutes(groupId) });
   }
 
   return (

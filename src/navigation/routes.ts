@@ -38,6 +38,11 @@ export type RouteParams = {
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 
+/** Returns the stack that shows a group, with Home below it, for `navigation.reset`. */
+export function getGroupRoutes(groupId: string): { name: keyof RouteParams; params?: object }[] {
+  return [{ name: 'Home' }, { name: 'Group', params: { groupId } }];
+}
+
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   return useNavigation();
 }

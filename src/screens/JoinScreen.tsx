@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CodeInput } from '@/components/join/CodeInput';
 import { LookupError } from '@/components/join/LookupError';
 import { ScannerPanel } from '@/components/join/ScannerPanel';
+import { Gift } from '@/components/reveal/Gift';
 import { useAction } from '@/hooks/useAction';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useCodeLookup } from '@/hooks/useCodeLookup';
@@ -40,11 +41,16 @@ export function JoinScreen(): ReactElement {
       }
     >
       <ScreenScroll>
-        <View className="gap-1">
-          <Text role="heading" variant="heading">
-            {isScanning ? 'Scan the QR code' : 'Enter your code'}
-          </Text>
-          <Text color="textMuted">It’s in the invite from your organizer.</Text>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 gap-1">
+            <Text role="heading" variant="heading">
+              {isScanning ? 'Scan the QR code' : 'Enter your code'}
+            </Text>
+            <Text color="textMuted">It’s in your invite.</Text>
+          </View>
+          <View className="rotate-6">
+            <Gift styleId="candyCane" size={68} />
+          </View>
         </View>
         {isScanning ? (
           <ScannerPanel

@@ -5,17 +5,15 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNameEntry } from '@/hooks/useNameEntry';
 import { useReviewPrompt } from '@/hooks/useReviewPrompt';
 import { canEditParticipants, findParticipant, mapExcludedNames } from '@/lib/domain/groupSummary';
-import { filterByName, formatCount, formatNameList } from '@/lib/domain/text';
+import { filterByName, formatNameList } from '@/lib/domain/text';
 import type { Group, Participant } from '@/lib/domain/types';
-import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
-import { Card, CardSegment } from '@/ui/Card';
+import { CardSegment } from '@/ui/Card';
 import { EmptyState, IconIllustration } from '@/ui/EmptyState';
 import { EntryRow } from '@/ui/EntryRow';
 import { IconButton } from '@/ui/IconButton';
 import { IconCircle } from '@/ui/IconCircle';
 import { Footnote } from '@/ui/Notice';
-import { Row } from '@/ui/Row';
 import { Screen, ScreenList } from '@/ui/Screen';
 import { MIN_SEARCHABLE_COUNT, SearchInput } from '@/ui/SearchInput';
 import { Section } from '@/ui/Section';
@@ -39,25 +37,6 @@ function getParticipantStatus(group: Group, participant: Participant): Participa
 function formatExcludedNames(names: string[] = []): string | undefined {
   if (names.length === 0) return undefined;
   return `Won’t draw ${formatNameList(names, MAX_EXCLUDED_NAME_COUNT)}`;
-}
-
-function ExclusionsCard({ group }: { group: Group }): ReactElement {
-  const navigation = useAppNavigation();
-  const { length: exclusionCount } = group.exclusions;
-  return (
-    <Card>
-      <Row
-        title="Exclusions"
-        subtitle={
-          exclusionCount === 0
-            ? 'Keep couples or households apart'
-            : `${formatCount(exclusionCount, 'pair')} kept apart`
-        }
-        leading={<IconCircle icon="git-compare-outline" />}
-        onPress={() => navigation.navigate('Exclusions', { groupId: group.id })}
-      />
-    </Card>
-  );
 }
 
 /** A group that this phone is an active part of. */
@@ -126,7 +105,6 @@ export function GroupView({ group }: { group: Group }): ReactElement {
               revealStyle={group.revealStyle}
             />
             <GroupOverview group={group} />
-            {(canAddNames || group.exclusions.length > 0) && <ExclusionsCard group={group} />}
             <Section label={`People · ${participants.length}`} className="pt-1">
               {isSearchable && <SearchInput value={query} onChangeText={setQuery} />}
             </Section>

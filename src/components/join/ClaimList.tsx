@@ -11,7 +11,7 @@ import { useGroup } from '@/hooks/useGroups';
 import { useRepositories } from '@/hooks/useServices';
 import { filterByName } from '@/lib/domain/text';
 import type { GroupPreview, NamedEntry } from '@/lib/domain/types';
-import { useAppNavigation } from '@/navigation/routes';
+import { getGroupRoutes, useAppNavigation } from '@/navigation/routes';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { CardSegment } from '@/ui/Card';
@@ -34,7 +34,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
   const navigation = useAppNavigation();
   const palette = usePalette();
   const { memberships } = useRepositories();
-  const isOrganizer = useGroup(preview.id).data?.viewer.isOrganizer === true;
+  const { data: storedGroup, refetch: refetchGroup } = useGroup(preview.id);
   const [query, setQuery] = useState('');
   const [pendingId, setPendingId] = useState<string | null>(null);
   const [isRequestSheetVisible, setIsRequestSheetVisible] = useState(false);
@@ -47,7 +47,15 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
   const { id: groupId, unclaimedParticipants } = preview;
   const isSearchable = unclaimedParticipants.length >= MIN_SEARCHABLE_COUNT;
   const entries = filterByName(unclaimedParticipants, isSearchable ? query : '');
-  const groupRoutes = [{ name: 'Home' as const }, { name: 'Group' as const, params: { groupId } }];
+
+  /** Opens the group, and Welcome above it if `participantId` was claimed. */
+  async function openGroup(participantId?: string): Promise<void> {
+    // Until it is read again, the query holds the state from before this phone joined.
+    await refetchGroup();
+    const routes = getGroupRoutes(groupId);
+    if (participantId) routes.push({ name: 'Welcome', params: { groupId, participantId } });
+    navigation.reset({ routes });
+  }
 
   async function claimEntry({ id: participantId, name }: NamedEntry): Promise<void> {
     const message = 'This name is then tied to your phone, and only you see its match.';
@@ -55,9 +63,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
     setPendingId(participantId);
     const isClaimed = await claimName.run(preview, participantId);
     setPendingId(null);
-    if (!isClaimed) return;
-    const welcomeRoute = { name: 'Welcome' as const, params: { groupId, participantId } };
-    navigation.reset({ index: 2, routes: [...groupRoutes, welcomeRoute] });
+    if (isClaimed) await openGroup(participantId);
   }
 
   return (
@@ -70,7 +76,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
         />
       }
       footer={
-        !isOrganizer && (
+        !storedGroup?.viewer.isOrganizer && (
           <Button
             label={preview.status === 'drawn' ? 'Names have been drawn' : 'I’m not listed'}
             variant="secondary"
@@ -129,7 +135,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
         preview={preview}
         isVisible={isRequestSheetVisible}
         onClose={() => setIsRequestSheetVisible(false)}
-        onRequested={() => navigation.reset({ index: 1, routes: groupRoutes })}
+        onRequested={openGroup}
       />
     </Screen>
   );
