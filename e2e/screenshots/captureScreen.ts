@@ -12,6 +12,13 @@ const DEVICES = [
 const SETTLE_DURATION_MS = 500;
 const MIN_TARGET_SIZE = 44;
 
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  // The media query's listeners run with the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+}
+
 async function expectNoSeriousViolation(page: Page, label: string) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const faults = violations
@@ -80,8 +87,7 @@ export async function captureScreen(page: Page, name: string) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await setColorScheme(page, colorScheme);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });
     }
     await expectLargeTargets(page, `${name} at width ${width}`);
@@ -92,7 +98,7 @@ export async function captureScreen(page: Page, name: string) {
   await enlargement.evaluate(({ undo }) => undo());
 
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await expectNoSeriousViolation(page, `${name} in ${colorScheme}`);
   }
 }

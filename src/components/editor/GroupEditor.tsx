@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, useWindowDimensions, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { DeletionNote } from '@/components/group/DeletionNote';
@@ -19,13 +19,11 @@ import { Button } from '@/ui/Button';
 import { showDialog } from '@/ui/dialog';
 import { Input } from '@/ui/Input';
 import { Screen, ScreenHeader, ScreenScroll } from '@/ui/Screen';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { CurrencyPicker } from './CurrencyPicker';
 import { ExchangeDateField } from './ExchangeDateField';
 import { ModeFields } from './ModeFields';
-
-/** Below this width, in multiples of the font scale, budget and date get a line each. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 function askAboutEarlyDeletion(expiresAt: Timestamp): Promise<'pickDate' | 'keepDate' | null> {
   const deletionDay = formatShortDate(getDeletionDate(expiresAt));
@@ -47,7 +45,7 @@ export function GroupEditor({ group }: { group?: Group }): ReactElement {
   const navigation = useAppNavigation();
   const { random } = useServices();
   const { groups } = useRepositories();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const form = useGroupForm(group);
   const { values, errors, setValues, expiresAt } = form;
   const allowLeaving = useDiscardGuard(form.isDirty);
@@ -80,8 +78,7 @@ export function GroupEditor({ group }: { group?: Group }): ReactElement {
     else navigation.replace('Group', { groupId: newGroupId });
   }
 
-  const isTwoColumn = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
-  const columnClassName = isTwoColumn ? 'flex-1' : '';
+  const columnClassName = isCompact ? '' : 'flex-1';
   return (
     <Screen
       header={<ScreenHeader title={group ? 'Edit group' : 'New group'} />}
@@ -109,7 +106,7 @@ export function GroupEditor({ group }: { group?: Group }): ReactElement {
           error={errors.name}
           counter={{ count: countCharacters(values.name), limit: LIMITS.groupNameLength }}
         />
-        <View className={isTwoColumn ? 'flex-row gap-3' : 'gap-5'}>
+        <View className={isCompact ? 'gap-5' : 'flex-row gap-3'}>
           <View className={columnClassName}>
             <Input
               ref={budgetRef}

@@ -11,7 +11,7 @@ export function GroupStatus({ group }: { group: Group }): ReactElement | null {
     return (
       <Notice
         icon="time"
-        tone="warning"
+        tone="blue"
         title="Waiting for the draw"
         message="Your gift appears here once the organizer draws names."
       />

@@ -12,6 +12,7 @@ import { Chip } from '@/ui/Chip';
 import { PressableScale } from '@/ui/PressableScale';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 import { getGroupBadge } from './groupBadge';
 
@@ -22,6 +23,7 @@ interface GroupCardProps {
 
 export const GroupCard = memo(function GroupCard({ group, now }: GroupCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
   const shadow = useCardShadow();
   const badge = getGroupBadge(group);
   const countdown = formatCountdown(group.exchangeDate, now);
@@ -55,7 +57,7 @@ export const GroupCard = memo(function GroupCard({ group, now }: GroupCardProps)
           </Text>
           <Chip {...badge} />
         </View>
-        <AvatarStack people={group.participants} />
+        {!isCompact && <AvatarStack people={group.participants} />}
       </View>
     </PressableScale>
   );

@@ -11,7 +11,7 @@ export function HomeHeader(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      className="flex-row items-center justify-between px-5 pb-1"
+      className="flex-row items-center justify-between px-5 pb-2"
       style={{ paddingTop: top + 10 }}
     >
       <Text role="heading" variant="title">

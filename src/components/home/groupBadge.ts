@@ -13,7 +13,7 @@ const INACTIVE_BADGES: Record<Exclude<MembershipStatus, 'active'>, ChipProps> = 
 function getSetupBadge(group: Group): ChipProps {
   const joinedLabel = `${countClaimed(group)} of ${group.participants.length} joined`;
   if (!group.viewer.isOrganizer)
-    return { label: 'Waiting for the draw', icon: 'time', tone: 'warning' };
+    return { label: 'Waiting for the draw', icon: 'time', tone: 'blue' };
   if (group.joinRequests.length > 0) {
     const label = formatCount(group.joinRequests.length, 'join request');
     return { label, icon: 'hand-left', tone: 'accent' };
