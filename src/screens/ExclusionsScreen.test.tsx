@@ -4,9 +4,14 @@ import { openGroupAsMember, openSeededGroup } from '../../test/draw/openSeededGr
 import { tapButton } from '../../test/renderApp';
 import type { GroupSeed } from '../../dev/seedGroup';
 
+// Jest loads a build of the swipeable that has no worklets. e2e/draw.spec.ts covers the swipe.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.fn(({ children }) => children),
+);
+
 async function openExclusions(seed: GroupSeed) {
   const phone = await openSeededGroup(seed);
-  await tapButton(/Exclusions/);
+  await tapButton(/^Exclusions/);
   return phone;
 }
 
@@ -38,12 +43,12 @@ describe('the picker', () => {
       'Ana',
       'Chloé',
     ]);
-    expect(await screen.findByText(/it would be no secret/)).toBeOnTheScreen();
+    expect(await screen.findByText('A match would be no secret')).toBeOnTheScreen();
   });
 
   it('disables saving a pair that exists', async () => {
     await openPicker({ households: [['Ana', 'Ben']] }, ['Ben', 'Ana']);
-    expect(await screen.findByText('They’re already kept apart.')).toBeOnTheScreen();
+    expect(await screen.findByText('They’re already kept apart')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Keep apart' })).toBeDisabled();
   });
 
@@ -71,10 +76,23 @@ describe('the list', () => {
 
   it('removes one pair of an expanded household', async () => {
     await openExclusions({ households: [['Ana', 'Ben', 'Chloé']] });
-    await tapButton(/Ana, Ben and Chloé/);
+    await tapButton(/^Ana, Ben and Chloé/);
     await tapButton('Remove Ana and Chloé');
     expect(await screen.findByText('Kept apart · 2 pairs')).toBeOnTheScreen();
     expect(screen.queryByText('Ana and Chloé')).not.toBeOnTheScreen();
+  });
+
+  it('removes a whole household', async () => {
+    const { loadGroup } = await openExclusions({
+      households: [
+        ['Ana', 'Ben', 'Chloé'],
+        ['Dev', 'Elif'],
+      ],
+    });
+    await tapButton(/^Ana, Ben and Chloé/);
+    await tapButton('Remove all 3 pairs');
+    expect(await screen.findByText('Kept apart · 1 pair')).toBeOnTheScreen();
+    expect((await loadGroup()).exclusions).toHaveLength(1);
   });
 
   it('names a forced match', async () => {
@@ -116,7 +134,7 @@ describe('the list', () => {
 
   it('is read-only for a member', async () => {
     await openGroupAsMember({ households: [['Ana', 'Ben']] }, 'Dev');
-    await tapButton(/Exclusions/);
+    await tapButton(/^Exclusions/);
     expect(await screen.findByText('Ana and Ben')).toBeOnTheScreen();
     expect(
       screen.queryByRole('button', { name: /Remove|Keep people apart/ }),

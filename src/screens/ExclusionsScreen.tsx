@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { Screen, ScreenHeader } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { hideToast } from '@/ui/toast';
 
 function ExclusionsContent({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
@@ -28,7 +29,10 @@ function ExclusionsContent({ group }: { group: Group }): ReactElement {
         label="Keep people apart"
         icon="add"
         isDisabled={needsConnection || group.participants.length < 2}
-        onPress={() => navigation.navigate('ExclusionPicker', { groupId: group.id })}
+        onPress={() => {
+          hideToast();
+          navigation.navigate('ExclusionPicker', { groupId: group.id });
+        }}
       />
     </>
   );

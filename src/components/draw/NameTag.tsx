@@ -29,7 +29,7 @@ interface NameTagProps extends SlotProps {
   elapsedMs: SharedValue<number>;
 }
 
-/** A participant's avatar and name, which circle the gift and drop into it. */
+/** A participant's avatar and first name, which circle the gift and drop into it. */
 export function NameTag({
   participant: { name, photo },
   index,
@@ -66,7 +66,7 @@ export function NameTag({
       </View>
       <View className="-mt-1.5 max-w-full rounded-pill bg-white px-2 py-0.5">
         <Text variant="chip" color="ink" numberOfLines={1} allowFontScaling={false}>
-          {name}
+          {name.split(' ')[0]}
         </Text>
       </View>
     </Animated.View>

@@ -105,7 +105,10 @@ export function getConfirmationContent(
   const { participants, joinRequests, revealStyle } = group;
   const hasUnclaimed = unclaimed.length > 0;
   return {
-    illustration: <Gift styleId={revealStyle} size={84} />,
+    // The warnings need its room on a small phone.
+    illustration: !hasUnclaimed && joinRequests.length === 0 && (
+      <Gift styleId={revealStyle} size={84} />
+    ),
     title: `Draw names for ${formatCount(participants.length, 'person', 'people')}?`,
     message: 'This locks the people and exclusions.',
     children: (

@@ -33,12 +33,14 @@ export function DrawStatus({ group, onRemove }: DrawStatusProps): ReactElement {
 
   if (analysis.status === 'impossible') {
     const { blocking } = analysis;
+    const cause = describeConflict(analysis);
+    const isIsolated = analysis.availableReceivers.length === 0;
     return (
       <Notice
         icon="alert-circle"
         tone="danger"
         title={IMPOSSIBLE_TITLE}
-        message={`${describeConflict(analysis)} ${describeMostConstrained(analysis)}.`}
+        message={isIsolated ? cause : `${cause} ${describeMostConstrained(analysis)}.`}
       >
         {group.viewer.isOrganizer && (
           <Text variant="secondaryStrong" color="danger" className="pl-8">

@@ -13,7 +13,7 @@ import type { ExclusionItem } from './exclusionItems';
 import { SwipeToRemove } from './SwipeToRemove';
 import type { RemoveExclusions } from './useRemoveExclusions';
 
-const MAX_TITLE_NAME_COUNT = 8;
+const MAX_TITLE_NAME_COUNT = 5;
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 
 /** Two avatars that overlap diagonally in the space of one. */

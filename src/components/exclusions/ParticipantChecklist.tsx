@@ -74,7 +74,7 @@ export function ParticipantChecklist({
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <Text color="textMuted">
-            Pick two people, or a whole household. They won’t draw each other.
+            Pick a pair or a whole household. They won’t draw each other.
           </Text>
           {participants.length >= MIN_SEARCHABLE_COUNT && (
             <SearchInput value={query} onChangeText={setQuery} />

@@ -1,4 +1,6 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ComponentProps, type ReactElement, useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDrawAnalysis, type GroupDrawAnalysis } from '@/components/draw/useDrawAnalysis';
 import { getMessageForCode } from '@/lib/domain/errors';
@@ -9,46 +11,40 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-interface SelectionWarningProps {
-  preview: SelectionPreview<Participant>;
-  /** The analysis without the selection. */
-  current: GroupDrawAnalysis;
-}
+/** Below this window height, in units of the font scale, details would crowd out the list. */
+const MIN_DETAILED_HEIGHT = 520;
 
-function SelectionWarning({ preview, current }: SelectionWarningProps): ReactElement | null {
+/** `current` is the analysis without the selection. */
+function getWarning(
+  preview: SelectionPreview<Participant>,
+  current: GroupDrawAnalysis,
+): ComponentProps<typeof Notice> | null {
   if (preview.status === 'alreadyExcluded') {
-    return <Notice icon="information-circle" message="They’re already kept apart." />;
+    return { icon: 'information-circle', title: 'They’re already kept apart' };
   }
   if (preview.status === 'overLimit') {
-    const message = `${getMessageForCode('exclusion_limit')} Pick fewer people.`;
-    return <Notice icon="alert-circle" tone="danger" message={message} />;
+    const title = getMessageForCode('exclusion_limit');
+    return { icon: 'alert-circle', tone: 'danger', title, message: 'Pick fewer people.' };
   }
   if (preview.status !== 'valid') return null;
 
   const { analysis } = preview;
   if (analysis.status === 'impossible') {
     const isNew = current.status !== 'impossible';
-    return (
-      <Notice
-        icon="alert-circle"
-        tone="danger"
-        title={isNew ? 'This would make a draw impossible' : 'A draw is already impossible'}
-        message={summarizeConflict(analysis)}
-      />
-    );
+    const title = isNew ? 'This would make a draw impossible' : 'A draw is already impossible';
+    return { icon: 'alert-circle', tone: 'danger', title, message: summarizeConflict(analysis) };
   }
   const forcesMatch =
     analysis.status === 'possible' &&
     current.status === 'possible' &&
     analysis.forcedPairs.length > current.forcedPairs.length;
   if (!forcesMatch) return null;
-  return (
-    <Notice
-      icon="eye-outline"
-      tone="warning"
-      message="This leaves some people only one possible match, so it would be no secret."
-    />
-  );
+  return {
+    icon: 'eye-outline',
+    tone: 'warning',
+    title: 'A match would be no secret',
+    message: 'Two people could only draw each other.',
+  };
 }
 
 interface SelectionFooterProps {
@@ -79,13 +75,25 @@ export function SelectionFooter({
     [participants, exclusions, deferredSelection],
   );
 
+  const warning = getWarning(preview, current);
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isCompact = isKeyboardVisible || height / fontScale < MIN_DETAILED_HEIGHT;
+
   return (
     <>
-      <SelectionWarning preview={preview} current={current} />
-      <Text variant="secondary" color="textMuted" numberOfLines={2} className="text-center">
-        {selection.length === 0 ? 'Pick at least 2 people' : formatNames(selection)}
-        {selection.length === 1 && ' and who else?'}
-      </Text>
+      {warning && <Notice {...warning} message={isCompact ? undefined : warning.message} />}
+      {!(warning && isCompact) && (
+        <Text
+          variant="secondary"
+          color="textMuted"
+          numberOfLines={isCompact ? 1 : 2}
+          className="text-center"
+        >
+          {selection.length === 0 ? 'Pick at least 2 people' : formatNames(selection)}
+          {selection.length === 1 && ' and who else?'}
+        </Text>
+      )}
       <Button
         label="Keep apart"
         isDisabled={selection.length < 2 || preview.status !== 'valid'}
