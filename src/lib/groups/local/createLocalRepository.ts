@@ -1,7 +1,7 @@
 import type { Services } from '@/lib/device/Services';
 import { AppError } from '@/lib/domain/errors';
 import { getExpiresAt } from '@/lib/domain/expiry';
-import type { Group, NamedEntry, WishList } from '@/lib/domain/types';
+import type { Group, NamedEntry } from '@/lib/domain/types';
 import type { SqlConnection } from '@/lib/storage/Database';
 
 import type { GroupRepository } from '../GroupRepository';
@@ -16,23 +16,9 @@ import {
   requireParticipant,
   selectNewExclusions,
 } from '../rules';
-import { selectLocalGroups } from './selectLocalGroups';
+import { selectLocalGroups, selectWishList } from './queries';
 
 type GroupOperation<Result> = (connection: SqlConnection, group: Group) => Promise<Result>;
-
-async function selectWishList(
-  connection: SqlConnection,
-  group: Group,
-  participantId: string,
-): Promise<WishList> {
-  requireParticipant(group, participantId);
-  const [row] = await connection.runQuery<{ itemsJson: string; draft: string }>(
-    'SELECT wish_items AS itemsJson, wish_draft AS draft FROM participants WHERE id = ?',
-    [participantId],
-  );
-  const items = JSON.parse(row?.itemsJson ?? '[]') as string[];
-  return { items, draft: row?.draft ?? '', delivery: { status: 'saved' } };
-}
 
 /** The single-mode groups. Each method checks its rules and writes in one transaction. */
 export function createLocalRepository(

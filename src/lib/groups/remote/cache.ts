@@ -2,7 +2,12 @@ import type { MembershipStatus } from '@/lib/domain/types';
 import type { SqlConnection } from '@/lib/storage/Database';
 
 import { deleteUnreferencedPhotos, purgePhotos } from '../photoFiles';
-import { updateMembership, type Membership } from './membershipTable';
+import {
+  deleteMembershipRows,
+  updateMembership,
+  type Membership,
+  type MembershipCondition,
+} from './membershipTable';
 import { deleteParticipantEntries, enqueueEdit } from './outboxTable';
 import { runWithMembership, type RemoteContext } from './RemoteContext';
 import { snapshotSchema, type GroupSnapshot } from './snapshot';
@@ -87,19 +92,16 @@ export async function storeServerState(
 /** Removes the matching groups from this phone: rows, queued edits, secrets and photos. */
 export async function deleteMemberships(
   context: RemoteContext,
-  condition: 'group_id = ?' | 'delete_at <= ?',
+  condition: MembershipCondition,
   value: string,
 ): Promise<void> {
-  const rows = await context.database.runTransaction((connection) =>
-    connection.runQuery<{ groupId: string }>(
-      `DELETE FROM memberships WHERE ${condition} RETURNING group_id AS groupId`,
-      [value],
-    ),
+  const groupIds = await context.database.runTransaction((connection) =>
+    deleteMembershipRows(connection, condition, value),
   );
-  if (rows.length === 0) return;
-  for (const { groupId } of rows) context.notifyChange(groupId);
+  if (groupIds.length === 0) return;
+  for (const groupId of groupIds) context.notifyChange(groupId);
   await purgePhotos(context);
-  for (const { groupId } of rows) await context.credentials.deleteSecret(groupId);
+  for (const groupId of groupIds) await context.credentials.deleteSecret(groupId);
 }
 
 export function deleteMembership(context: RemoteContext, groupId: string): Promise<void> {

@@ -39,6 +39,17 @@ interface MembershipRow extends Omit<Membership, EncodedField> {
   snapshot: string | null;
 }
 
+/** Validating 10,000 exclusions takes tens of milliseconds, and one edit causes several reads. */
+const parsedSnapshots = new Map<string, { json: string | null; snapshot: GroupSnapshot | null }>();
+
+function parseSnapshot({ groupId, snapshot: json }: MembershipRow): GroupSnapshot | null {
+  const parsed = parsedSnapshots.get(groupId);
+  if (parsed?.json === json) return parsed.snapshot;
+  const snapshot = parseJson(snapshotSchema, json);
+  parsedSnapshots.set(groupId, { json, snapshot });
+  return snapshot;
+}
+
 /** Returns the memberships: all of them, or only that of `groupId` if it is not null. */
 export async function selectMemberships(
   connection: SqlConnection,
@@ -59,7 +70,7 @@ export async function selectMemberships(
     isRedrawn: row.isRedrawn === 1,
     assignment: parseJson(assignmentSchema, row.assignment),
     wishItems: JSON.parse(row.wishItems) as string[],
-    snapshot: parseJson(snapshotSchema, row.snapshot),
+    snapshot: parseSnapshot(row),
   }));
 }
 
@@ -111,4 +122,20 @@ export async function updateMembership(
     updated.groupId,
     JSON.stringify(patch.snapshot),
   ]);
+}
+
+export type MembershipCondition = 'group_id = ?' | 'delete_at <= ?';
+
+/** Deletes the matching memberships with their snapshots and outboxes. Returns their group ids. */
+export async function deleteMembershipRows(
+  connection: SqlConnection,
+  condition: MembershipCondition,
+  value: string,
+): Promise<string[]> {
+  const rows = await connection.runQuery<{ groupId: string }>(
+    `DELETE FROM memberships WHERE ${condition} RETURNING group_id AS groupId`,
+    [value],
+  );
+  for (const { groupId } of rows) parsedSnapshots.delete(groupId);
+  return rows.map(({ groupId }) => groupId);
 }

@@ -1,6 +1,8 @@
 import type { PhotoStore, Services } from '@/lib/device/Services';
-import type { Exclusion, Group, GroupDetails, Timestamp } from '@/lib/domain/types';
+import type { Exclusion, Group, GroupDetails, Timestamp, WishList } from '@/lib/domain/types';
 import type { SqlConnection } from '@/lib/storage/Database';
+
+import { requireParticipant } from '../rules';
 
 interface GroupRow extends GroupDetails {
   id: string;
@@ -63,4 +65,18 @@ export async function selectLocalGroups(
     groupId,
   ]);
   return rows.map((row) => toGroup(row, photoStore));
+}
+
+export async function selectWishList(
+  connection: SqlConnection,
+  group: Group,
+  participantId: string,
+): Promise<WishList> {
+  requireParticipant(group, participantId);
+  const [row] = await connection.runQuery<{ itemsJson: string; draft: string }>(
+    'SELECT wish_items AS itemsJson, wish_draft AS draft FROM participants WHERE id = ?',
+    [participantId],
+  );
+  const items = JSON.parse(row?.itemsJson ?? '[]') as string[];
+  return { items, draft: row?.draft ?? '', delivery: { status: 'saved' } };
 }
