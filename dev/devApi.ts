@@ -6,7 +6,7 @@ import type { GroupSeed } from './seedGroup';
 import type { StandInControls } from './standIns/createStandIns';
 
 /** What the dev entry exposes to end-to-end tests and to the browser's console. */
-export interface DevApi {
+interface DevApi {
   services: Services;
   repositories: Repositories;
   controls: StandInControls;

@@ -7,16 +7,16 @@ import { registerApp } from '@/registerApp';
 
 import { getDevServerUrl } from './getDevServerUrl';
 
+type BrowserModule = typeof import('./createBrowserServices');
+type DeviceModule = typeof import('@/lib/device/createDeviceServices');
+
 function createServices(): Services {
   if (Platform.OS === 'web') {
-    const browser: typeof import('./createBrowserServices') = require('./createBrowserServices');
-    return browser.createBrowserServices();
-  } else {
-    const device: typeof import('@/lib/device/createDeviceServices') = require('@/lib/device/createDeviceServices');
-    return device.createDeviceServices(
-      getDevServerUrl(Constants.expoConfig?.hostUri ?? 'localhost'),
-    );
+    const { createBrowserServices }: BrowserModule = require('./createBrowserServices');
+    return createBrowserServices();
   }
+  const { createDeviceServices }: DeviceModule = require('@/lib/device/createDeviceServices');
+  return createDeviceServices(getDevServerUrl(Constants.expoConfig?.hostUri ?? 'localhost'));
 }
 
 registerApp(createServices());

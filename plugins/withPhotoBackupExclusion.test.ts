@@ -21,7 +21,9 @@ const TEMPLATE_SOURCE = execFileSync(
 );
 
 function applyPlugin(contents: string): string {
-  return withPhotoBackupExclusion({ modResults: { contents } }).modResults.contents;
+  const config = { modResults: { contents } };
+  withPhotoBackupExclusion(config);
+  return config.modResults.contents;
 }
 
 it('excludes the directory of the photo store', () => {

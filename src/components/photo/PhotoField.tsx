@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { showErrorToast } from '@/hooks/useAction';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsDeliveryDelayed } from '@/hooks/useIsDeliveryDelayed';
 import { getMessageForCode } from '@/lib/domain/errors';
 import type { Group, Participant } from '@/lib/domain/types';
 import { Avatar } from '@/ui/Avatar';
@@ -31,7 +31,7 @@ interface PhotoFieldProps {
 export function PhotoField({ group, participant }: PhotoFieldProps): ReactElement {
   const { name, photo, photoDelivery } = participant;
   const { onAccent } = usePalette();
-  const isOnline = useIsOnline();
+  const isDelayed = useIsDeliveryDelayed(photoDelivery);
   const { openMenu, isPending } = usePhotoEditor(group, participant);
   const label = photo ? 'Change photo' : 'Add a photo';
 
@@ -58,7 +58,7 @@ export function PhotoField({ group, participant }: PhotoFieldProps): ReactElemen
           {label}
         </Text>
       </PressableScale>
-      {photoDelivery.status === 'queued' && <Chip {...(isOnline ? SAVING_CHIP : WAITING_CHIP)} />}
+      {photoDelivery.status === 'queued' && <Chip {...(isDelayed ? WAITING_CHIP : SAVING_CHIP)} />}
       {photoDelivery.status === 'refused' && (
         <Text role="alert" variant="secondary" color="danger" className="text-center">
           The group didn’t get this change. {getMessageForCode(photoDelivery.errorCode)}
