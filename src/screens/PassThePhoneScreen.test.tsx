@@ -62,10 +62,10 @@ describe('secrecy on a shared phone', () => {
   it('shows a wish list only to its owner, behind the question', async () => {
     await openPassThePhone({ wishes: { Ana: ['Wool socks'], Ben: ['Ginger tea'] } });
     await tapButton('Ana, not seen yet');
-    expect(JSON.stringify(screen.toJSON())).not.toMatch(/Wool socks|Ginger tea/);
+    expect(screen.queryByText(/Wool socks|Ginger tea/, { includeHiddenElements: true })).toBeNull();
     await tapButton('Edit my wish list');
-    await waitFor(() => expect(JSON.stringify(screen.toJSON())).toContain('Wool socks'));
-    expect(JSON.stringify(screen.toJSON())).not.toContain('Ginger tea');
+    expect(await screen.findByDisplayValue('Wool socks')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('Ginger tea', { includeHiddenElements: true })).toBeNull();
   });
 
   it('reads no match outside a reveal', async () => {

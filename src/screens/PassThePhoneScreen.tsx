@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { GroupGate } from '@/components/group/GroupGate';
 import { askIdentity } from '@/components/reveal/confirmIdentity';
@@ -17,9 +17,13 @@ import { MIN_SEARCHABLE_COUNT, SearchInput } from '@/ui/SearchInput';
 /** Cancels the padding of the tiles at the screen margins. */
 const ROW_STYLE = { marginHorizontal: -6 };
 
+/** Above this text size, a name no longer fits half the screen's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+
 function PassThePhone({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   const { id: groupId, participants } = group;
   const seenCount = participants.filter(({ seen }) => seen).length;
   const isFinished = seenCount === participants.length;
@@ -47,13 +51,19 @@ function PassThePhone({ group }: { group: Group }): ReactElement {
       }
     >
       <ScreenList
+        key={columnCount}
         data={filterByName(participants, query)}
         keyExtractor={({ id }) => id}
-        numColumns={2}
+        numColumns={columnCount}
         initialNumToRender={5}
-        columnWrapperStyle={ROW_STYLE}
+        columnWrapperStyle={columnCount === 2 ? ROW_STYLE : undefined}
         renderItem={({ item }) => (
-          <NameTile participant={item} styleId={group.revealStyle} onPress={selectParticipant} />
+          <NameTile
+            columnCount={columnCount}
+            participant={item}
+            styleId={group.revealStyle}
+            onPress={selectParticipant}
+          />
         )}
         ListHeaderComponent={
           <View className="gap-4 pb-3">

@@ -102,7 +102,7 @@ export function GiftStage({
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', inset: 0, alignItems: 'center' },
+  stage: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
   title: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end', paddingHorizontal: 28 },
   hint: { flex: 1, alignSelf: 'stretch', gap: 4, paddingHorizontal: 28 },
 });

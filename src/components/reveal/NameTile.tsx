@@ -11,14 +11,18 @@ import { Text } from '@/ui/Text';
 import { Gift } from './Gift';
 import { REVEAL_STYLES } from './revealStyles';
 
+const MAX_REGULAR_NAME_LENGTH = 16;
+
 interface NameTileProps {
+  columnCount: 1 | 2;
   participant: Participant;
   styleId: RevealStyleId;
   onPress(participant: Participant): void;
 }
 
-/** A participant in the two-column grid, with a gift until they have seen their match. */
+/** A participant in the grid, with a gift until they have seen their match. */
 export const NameTile = memo(function NameTile({
+  columnCount,
   participant,
   styleId,
   onPress,
@@ -29,7 +33,7 @@ export const NameTile = memo(function NameTile({
     <PressableScale
       aria-label={`${name}, ${seen ? 'seen' : 'not seen yet'}`}
       onPress={() => onPress(participant)}
-      containerClassName="w-1/2 p-1.5"
+      containerClassName={columnCount === 2 ? 'w-1/2 p-1.5' : 'py-1.5'}
       className={`${CARD_CLASS_NAME} items-center justify-between gap-2 px-2.5 py-4`}
       style={shadow}
     >
@@ -38,13 +42,16 @@ export const NameTile = memo(function NameTile({
         {!seen && (
           <View
             className="absolute -bottom-1 -right-3 h-9 w-9 items-center justify-center rounded-pill border-2 border-surface"
-            style={{ backgroundColor: REVEAL_STYLES[styleId].bannerGradient[1] }}
+            style={{ backgroundColor: REVEAL_STYLES[styleId].gradient[0] }}
           >
             <Gift styleId={styleId} size={24} />
           </View>
         )}
       </View>
-      <Text variant="bodyStrong" className="w-full text-center">
+      <Text
+        variant={name.length > MAX_REGULAR_NAME_LENGTH ? 'secondaryStrong' : 'bodyStrong'}
+        className="w-full text-center"
+      >
         {name}
       </Text>
       <View className="max-w-full">

@@ -56,10 +56,10 @@ export function RevealCover({ group, giverId, onContinue }: RevealCoverProps): R
           <Text role="heading" variant="title" color="white" className="text-center">
             Your secret is safe
           </Text>
-          <Text color="white" className="text-center">
+          <Text color="white" maxFontSizeMultiplier={1.5} className="text-center">
             {isLast
               ? 'That’s everyone. Now, not a word!'
-              : `Pass the phone on. Still to go: ${formatNameList(waitingNames, 3)}.`}
+              : `Pass the phone on.\nStill to go: ${formatNameList(waitingNames, 3)}.`}
           </Text>
         </View>
       </ScrollView>

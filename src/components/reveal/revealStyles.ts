@@ -179,7 +179,7 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
           props: { kind: 'pines', color: '#2A6297', detailColor: '#E4F4FF' },
         },
         { kind: 'hill', color: '#F7FCFF', height: 62, phase: 4.2 },
-        { ...SNOWFLAKES, count: 11, size: [14, 34], opacity: [0.45, 0.9] },
+        { ...SNOWFLAKES, count: 11, size: [14, 34], opacity: [0.3, 0.6] },
         { ...SNOWFLAKES, shape: 'circle', count: 13, size: [5, 11], opacity: [0.5, 0.9] },
       ],
       banner: [
@@ -230,7 +230,7 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       ],
       banner: [
         { kind: 'dust', color: WHITE, count: 26 },
-        { kind: 'aurora', colors: ['#3DF0A8', '#A070FF'], opacity: 0.16 },
+        { kind: 'aurora', colors: ['#14B57E', '#7A4BE8'], opacity: 0.34 },
       ],
     },
   },

@@ -75,17 +75,20 @@ const MIN_HEADER_HEIGHT = 150;
 const HEADER_BUTTON_INSET = 76;
 const CARD_GIFT_INSET = 100;
 
+function clampScale(scale: number): number {
+  return Math.min(MAX_SCALE, Math.max(MIN_SCALE, scale));
+}
+
 export function createSceneLayout(
   variant: SceneryVariant,
   width: number,
   height: number,
 ): SceneLayout {
-  const groundScale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, (height - 200) / 644));
+  const groundScale = clampScale(Math.max((height - 200) / 644, Math.min(0.36, width / 780)));
   const size = { variant, width, height, groundScale };
   if (variant === 'screen') {
     // A wide preview shows the scene larger than its height alone would allow.
-    const fittingScale = Math.min(width / REFERENCE_WIDTH, Math.max(0.45, height / 760));
-    const scale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, fittingScale));
+    const scale = clampScale(Math.min(width / REFERENCE_WIDTH, Math.max(0.45, height / 760)));
     const density = (width * height) / (REFERENCE_WIDTH * REFERENCE_HEIGHT * scale ** 2);
     return {
       ...size,
