@@ -15,6 +15,8 @@ const FULL_TURN = 2 * Math.PI;
 /** A tag leaves the ring at this angle, at the upper left, and is in the box `ENTRY_ARC` later. */
 const EXIT_ANGLE = FULL_TURN - 1.15;
 const ENTRY_ARC = 1.9;
+/** Surplus rotation, so that rounding cannot leave the last tag short of the box. */
+const END_MARGIN = 0.01;
 
 interface Point {
   x: number;
@@ -49,7 +51,8 @@ export function getTagPose(
   slotCount: number,
 ): Point & { entry: number } {
   'worklet';
-  const totalRotation = EXIT_ANGLE + ENTRY_ARC - getSlotAngle(slotCount - 1, slotCount);
+  const totalRotation =
+    EXIT_ANGLE + ENTRY_ARC + END_MARGIN - getSlotAngle(slotCount - 1, slotCount);
   const rotation = totalRotation * getProgress(elapsedMs, TIMELINE.orbit) ** 1.6;
   const angle = getSlotAngle(index, slotCount) + rotation;
   const entry = interpolate(angle, [EXIT_ANGLE, EXIT_ANGLE + ENTRY_ARC], [0, 1], 'clamp');

@@ -3,7 +3,7 @@ import type { Group, Participant } from '@/lib/domain/types';
 
 import { isDrawPossible } from './matching';
 
-export type DrawBlocker = 'tooFewParticipants' | 'impossible' | 'unclaimedParticipants';
+type DrawBlocker = 'tooFewParticipants' | 'impossible' | 'unclaimedParticipants';
 
 /** Returns the participants who have yet to join. A single-mode group has none. */
 export function getUnclaimedParticipants({ mode, participants }: Group): Participant[] {
