@@ -13,7 +13,11 @@ export function useCameraPermission(): CameraPermission {
   const { camera } = useServices();
   const [isDenied, setIsDenied] = useState(false);
   // The user may have changed the permission in the system's settings.
-  useForegroundEffect(async () => setIsDenied((await camera.getPermission()) === 'denied'));
+  useForegroundEffect(async () => {
+    const permission = await camera.getPermission();
+    // Android reports a first denial as undetermined, because it would prompt once more.
+    if (permission !== 'undetermined') setIsDenied(permission === 'denied');
+  });
   return {
     isDenied,
     async request() {

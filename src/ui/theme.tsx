@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { getColorVariableName, type Palette, PALETTES } from './tokens';
@@ -19,19 +19,30 @@ const COLOR_VARIABLES = {
   dark: createColorVariables(PALETTES.dark),
 };
 
+const ThemeNameContext = createContext<ThemeName>('light');
+
 export function useThemeName(): ThemeName {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(ThemeNameContext);
 }
 
 export function usePalette(): Palette {
   return PALETTES[useThemeName()];
 }
 
-/** Defines the variables behind the color classes. The app root and each modal need one. */
+/** Defines the variables behind the color classes. Each modal needs one of its own. */
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   return (
     <View className="flex-1" style={COLOR_VARIABLES[useThemeName()]}>
       {children}
     </View>
+  );
+}
+
+/** Follows the system's color scheme, with one subscription for the whole app. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ThemeNameContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <ThemeScope>{children}</ThemeScope>
+    </ThemeNameContext>
   );
 }

@@ -8,7 +8,7 @@ import { DependenciesContext } from '@/hooks/useServices';
 import type { Services } from '@/lib/device/Services';
 import { getRepositories } from '@/lib/groups/getRepositories';
 import { DialogHost } from '@/ui/dialog';
-import { ThemeScope } from '@/ui/theme';
+import { ThemeProvider } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -30,7 +30,7 @@ export function AppProviders({
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ThemeScope>
+          <ThemeProvider>
             <DependenciesContext value={dependencies}>
               <QueryClientProvider client={queryClient}>
                 <ErrorBoundary>
@@ -40,7 +40,7 @@ export function AppProviders({
                 </ErrorBoundary>
               </QueryClientProvider>
             </DependenciesContext>
-          </ThemeScope>
+          </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
