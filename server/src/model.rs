@@ -1,11 +1,11 @@
-//! The resources that the API returns.
+//! The API's resources.
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::domain::{BudgetAmount, Exclusion};
+use crate::domain::{BudgetAmount, Currency, ExchangeDate, Exclusion, GroupName};
 
 #[derive(Debug, Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
@@ -30,6 +30,17 @@ impl GroupStatus {
     pub fn from_draw_id(draw_id: Option<Uuid>) -> Self {
         if draw_id.is_some() { Self::Drawn } else { Self::Setup }
     }
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+#[schema(as = UpdateGroupRequest)]
+pub struct GroupDetails {
+    pub name: GroupName,
+    pub budget_amount: BudgetAmount,
+    pub currency: Currency,
+    pub exchange_date: ExchangeDate,
+    pub reveal_style: RevealStyle,
 }
 
 /// A group as its organizer or a member sees it. It holds no assignment and no wish.

@@ -13,11 +13,11 @@ use crate::error::ErrorCode::*;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ClientLimits, JsonBody};
 use crate::live::{Change, publish_change};
-use crate::model::{Group, GroupSummary, RevealStyle};
+use crate::model::{Group, GroupDetails, GroupSummary, RevealStyle};
 use crate::photo_storage::PhotoStorage;
-use crate::store::groups::GroupDetails;
 use crate::store::{access, claims, groups, participants};
 
+// Repeats the fields of `GroupDetails`, because `serde(flatten)` loses the path of an error.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct CreateGroupRequest {
@@ -64,7 +64,8 @@ pub async fn create_group(
         .run_transaction(async |connection| {
             if groups::insert_group(connection, group_id, &request.join_code, &details).await? {
                 details.exchange_date.ensure_not_past(Utc::now())?;
-                claims::register_organizer(connection, group_id, secret, request.device_id).await?;
+                claims::register_device(connection, group_id, secret, request.device_id, true)
+                    .await?;
                 if let Some(participant) = &request.organizer_participant {
                     participants::insert_participants(connection, group_id, &[participant]).await?;
                     claims::bind_claim(connection, group_id, participant.id, secret).await?;
@@ -127,22 +128,12 @@ pub async fn get_group(
         .map(Json)
 }
 
-#[derive(Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct UpdateGroupRequest {
-    name: GroupName,
-    budget_amount: BudgetAmount,
-    currency: Currency,
-    exchange_date: ExchangeDate,
-    reveal_style: RevealStyle,
-}
-
 /// Replaces the group's details, before or after the draw. Organizer only.
 ///
 /// `exchangeDate` may be in the past if it is unchanged. `expiresAt` follows it.
 #[utoipa::path(
     operation_id = "updateGroup",
-    request_body = UpdateGroupRequest,
+    request_body = GroupDetails,
     responses((status = OK, description = "The group", body = Group)),
     extensions(("x-error-codes" = json!([Forbidden, ClaimRevoked, GroupNotFound]))),
 )]
@@ -150,17 +141,10 @@ struct UpdateGroupRequest {
 pub async fn update_group(
     secret: SecretHash,
     group_id: Path<Uuid>,
-    JsonBody(request): JsonBody<UpdateGroupRequest>,
+    JsonBody(details): JsonBody<GroupDetails>,
     database: Data<Database>,
 ) -> ApiResult<Json<Group>> {
     let group_id = *group_id;
-    let details = GroupDetails {
-        name: request.name,
-        budget_amount: request.budget_amount,
-        currency: request.currency,
-        exchange_date: request.exchange_date,
-        reveal_style: request.reveal_style,
-    };
     database
         .run_transaction(async |connection| {
             let access = access::lock_as_organizer(connection, group_id, secret).await?;

@@ -56,7 +56,7 @@ pub async fn lock_and_register(
     device_id: Uuid,
 ) -> ApiResult<GroupAccess> {
     lock_group_row(connection, group_id).await?;
-    claims::register_member(connection, group_id, secret, device_id).await?;
+    claims::register_device(connection, group_id, secret, device_id, false).await?;
     get_access(connection, group_id, secret).await
 }
 

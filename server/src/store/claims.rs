@@ -6,38 +6,22 @@ use uuid::Uuid;
 use crate::domain::{Phone, PushToken, SecretHash};
 use crate::error::ApiResult;
 
-pub async fn register_organizer(
-    connection: &mut PgConnection,
-    group_id: Uuid,
-    secret: SecretHash,
-    device_id: Uuid,
-) -> ApiResult<()> {
-    query!(
-        "INSERT INTO devices (group_id, secret_hash, device_id, is_organizer)
-         VALUES ($1, $2, $3, true)",
-        group_id,
-        secret.as_bytes(),
-        device_id,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
 /// A secret that is registered already keeps its role and its first `device_id`.
-pub async fn register_member(
+pub async fn register_device(
     connection: &mut PgConnection,
     group_id: Uuid,
     secret: SecretHash,
     device_id: Uuid,
+    is_organizer: bool,
 ) -> ApiResult<()> {
     query!(
         "INSERT INTO devices (group_id, secret_hash, device_id, is_organizer)
-         VALUES ($1, $2, $3, false)
+         VALUES ($1, $2, $3, $4)
          ON CONFLICT DO NOTHING",
         group_id,
         secret.as_bytes(),
         device_id,
+        is_organizer,
     )
     .execute(connection)
     .await?;

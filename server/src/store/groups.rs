@@ -6,24 +6,12 @@ use sqlx::{PgConnection, query, query_file, query_scalar};
 use uuid::Uuid;
 
 use super::participants;
-use crate::domain::{
-    BudgetAmount, Currency, Device, ExchangeDate, Exclusion, GroupAccess, GroupName, JoinCode,
-    SecretHash,
-};
+use crate::domain::{BudgetAmount, Device, Exclusion, GroupAccess, JoinCode, SecretHash};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::model::{
-    Group, GroupStatus, GroupSummary, Participant, PendingJoinRequest, RevealStyle,
+    Group, GroupDetails, GroupStatus, GroupSummary, Participant, PendingJoinRequest, RevealStyle,
     UnclaimedParticipant, Viewer,
 };
-
-/// The columns that the organizer edits.
-pub struct GroupDetails {
-    pub name: GroupName,
-    pub budget_amount: BudgetAmount,
-    pub currency: Currency,
-    pub exchange_date: ExchangeDate,
-    pub reveal_style: RevealStyle,
-}
 
 /// Returns false, and inserts nothing, if `group_id` or `join_code` exists.
 pub async fn insert_group(
