@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ServerTransport } from '@/lib/device/Services';
 import { parseJson } from '@/lib/storage/parseJson';
@@ -12,7 +12,7 @@ const HEARTBEAT_TIMEOUT_MS = 60_000;
 /** The server refuses a subscription with close code 4000 plus the HTTP status. */
 const ACCESS_DENIED_CLOSE_CODES = [4401, 4403, 4404];
 
-const eventSchema: z.ZodMiniType<Schemas['GroupEvent']> = z.object({
+const eventSchema: z.ZodType<Schemas['GroupEvent']> = z.object({
   type: z.enum(['ready', 'changed', 'drawn', 'heartbeat']),
 });
 

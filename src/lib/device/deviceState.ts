@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { REVEAL_STYLE_IDS } from '@/lib/domain/types';
@@ -8,25 +8,23 @@ import { parseJson } from '@/lib/storage/parseJson';
 
 /** Each field is one JSON row of `device_state`. A missing or invalid row reads as its default. */
 const deviceStateSchema = z.object({
-  defaultRevealStyle: z.catch(z.enum(REVEAL_STYLE_IDS), 'starryNight'),
-  reminderEnabled: z.catch(z.boolean(), true),
+  defaultRevealStyle: z.enum(REVEAL_STYLE_IDS).catch('starryNight'),
+  reminderEnabled: z.boolean().catch(true),
   /** `HH:mm` on the phone's clock. */
-  reminderTime: z.catch(z.iso.time({ precision: -1 }), '18:00'),
-  lastReminderDate: z.catch(z.nullable(z.iso.date()), null),
+  reminderTime: z.string().time().length('HH:mm'.length).catch('18:00'),
+  lastReminderDate: z.string().date().nullable().catch(null),
   /** The OS does not report a fired reminder, so it is inferred from these timestamps. */
-  scheduledReminderTimes: z.catch(z.array(z.iso.datetime()), []),
-  hasRequestedReminderPermission: z.catch(z.boolean(), false),
-  lastReviewRequestAt: z.catch(z.nullable(z.iso.datetime()), null),
+  scheduledReminderTimes: z.array(z.string().datetime()).catch([]),
+  hasRequestedReminderPermission: z.boolean().catch(false),
+  lastReviewRequestAt: z.string().datetime().nullable().catch(null),
   /** By group id: the last draw that this phone has handled. */
-  knownDraws: z.catch(
-    z.record(z.string(), z.object({ drawId: z.nullable(z.string()), hasBanner: z.boolean() })),
-    {},
-  ),
+  knownDraws: z
+    .record(z.object({ drawId: z.string().nullable(), hasBanner: z.boolean() }))
+    .catch({}),
   /** By group id: the claim for which the result of `PushGateway.register` was sent. */
-  pushRegistrations: z.catch(
-    z.record(z.string(), z.object({ participantId: z.string(), hasToken: z.boolean() })),
-    {},
-  ),
+  pushRegistrations: z
+    .record(z.object({ participantId: z.string(), hasToken: z.boolean() }))
+    .catch({}),
 });
 
 export type DeviceState = z.infer<typeof deviceStateSchema>;

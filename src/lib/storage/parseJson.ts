@@ -1,7 +1,7 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 /** Returns null if `json` is null, malformed or does not match `schema`. */
-export function parseJson<Value>(schema: z.ZodMiniType<Value>, json: string | null): Value | null {
+export function parseJson<Value>(schema: z.ZodType<Value>, json: string | null): Value | null {
   if (json === null) return null;
   try {
     return schema.parse(JSON.parse(json));

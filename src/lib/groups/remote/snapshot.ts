@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/lib/api/types';
 import { REVEAL_STYLE_IDS, type GroupPreview } from '@/lib/domain/types';
@@ -10,7 +10,7 @@ type PublicDetails = Omit<GroupPreview, 'participantCount' | 'unclaimedParticipa
 
 const namedEntryShape = { id: z.string(), name: z.string() };
 
-export const snapshotSchema: z.ZodMiniType<GroupSnapshot> = z.object({
+export const snapshotSchema: z.ZodType<GroupSnapshot> = z.object({
   ...namedEntryShape,
   budgetAmount: z.number(),
   currency: z.string(),
@@ -34,7 +34,7 @@ export const snapshotSchema: z.ZodMiniType<GroupSnapshot> = z.object({
   viewer: z.object({ isOrganizer: z.boolean(), participantId: z.nullable(z.string()) }),
 });
 
-export const assignmentSchema: z.ZodMiniType<Schemas['Assignment']> = z.object({
+export const assignmentSchema: z.ZodType<Schemas['Assignment']> = z.object({
   drawId: z.string(),
   receiver: z.object({
     ...namedEntryShape,
