@@ -12,6 +12,7 @@ const borderRadius = Object.fromEntries(
 
 export default {
   content: [path.join(__dirname, 'src/**/*.tsx')],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Its type declarations are not a module.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: { colors: { ...colors, transparent: 'transparent' }, borderRadius },

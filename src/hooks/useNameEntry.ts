@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/navigation/routes';
 
 import { useRepositories } from './useServices';
 
-export interface NameEntry {
+interface NameEntry {
   text: string;
   error: string | null;
   changeText(text: string): void;

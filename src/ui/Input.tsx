@@ -30,12 +30,12 @@ export function FieldError({ message }: { message: string }): ReactElement {
   );
 }
 
-export interface CharacterCount {
+interface CharacterCount {
   count: number;
   limit: number;
 }
 
-export function Counter({ count, limit }: CharacterCount): ReactElement {
+function Counter({ count, limit }: CharacterCount): ReactElement {
   return (
     <Text variant="secondary" color={count > limit ? 'danger' : 'textMuted'}>
       {count}/{limit}

@@ -40,10 +40,6 @@ export class AppError extends Error {
   }
 }
 
-export function isAppErrorCode(code: string): code is AppErrorCode {
-  return code in USER_MESSAGES;
-}
-
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }
