@@ -1,4 +1,4 @@
-/** Renders the app icons and the splash image into assets/. Run: npx tsx scripts/generateAssets.ts */
+/** Renders the app icons and the splash image into assets/. */
 import path from 'node:path';
 
 import sharp from 'sharp';

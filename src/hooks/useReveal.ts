@@ -26,13 +26,17 @@ interface Reveal {
   retry(): void;
 }
 
+const INITIAL_VISIBILITY: Pick<Reveal, 'openMethod' | 'hideCount'> = {
+  openMethod: null,
+  hideCount: 0,
+};
+
 /** Loads the match of `giverId` and decides when it may be on screen. */
 export function useReveal(group: Group, giverId: string): Reveal {
   const navigation = useNavigation();
   const { groups } = useRepositories();
   const { screenPrivacy } = useServices();
-  const [openMethod, setOpenMethod] = useState<OpenMethod | null>(null);
-  const [hideCount, setHideCount] = useState(0);
+  const [{ openMethod, hideCount }, setVisibility] = useState(INITIAL_VISIBILITY);
   const {
     data: match,
     error,
@@ -44,9 +48,13 @@ export function useReveal(group: Group, giverId: string): Reveal {
   const shownMatch = (openMethod && match) ?? null;
   const shownDrawId = shownMatch?.drawId;
 
+  const open = useCallback((method: OpenMethod) => {
+    setVisibility((current) => ({ ...current, openMethod: method }));
+  }, []);
   const hide = useCallback(() => {
-    setOpenMethod(null);
-    setHideCount((count) => count + 1);
+    setVisibility((current) =>
+      current.openMethod ? { openMethod: null, hideCount: current.hideCount + 1 } : current,
+    );
   }, []);
 
   useEffect(() => screenPrivacy.protectScreen(), [screenPrivacy]);
@@ -59,9 +67,13 @@ export function useReveal(group: Group, giverId: string): Reveal {
   });
 
   useEffect(() => {
-    if (shownDrawId === undefined) return undefined;
+    if (shownDrawId === undefined) return;
     playSuccessHaptic();
     markSeen(shownDrawId);
+  }, [shownDrawId]);
+
+  // Subscribed from mount, so that an event between `open` and the next render is not missed.
+  useEffect(() => {
     // iOS reports `inactive` before it takes the app switcher's snapshot.
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') hide();
@@ -71,7 +83,7 @@ export function useReveal(group: Group, giverId: string): Reveal {
       appStateSubscription.remove();
       removeBlurListener();
     };
-  }, [shownDrawId, navigation, hide]);
+  }, [navigation, hide]);
 
   return {
     shownMatch,
@@ -79,7 +91,7 @@ export function useReveal(group: Group, giverId: string): Reveal {
     hideCount,
     isLoading: match === undefined,
     error: match ? null : error,
-    open: setOpenMethod,
+    open,
     hide,
     retry: () => void refetch(),
   };

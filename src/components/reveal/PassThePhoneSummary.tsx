@@ -36,7 +36,7 @@ export function SeenProgress({
 export function EveryoneHasSeen({ group }: { group: Group }): ReactNode {
   return (
     <View className="gap-4">
-      <View className="h-36 items-center justify-center overflow-hidden rounded-sheet">
+      <View className="h-36 items-center justify-center overflow-hidden rounded-sheet border border-border">
         <Scenery styleId={group.revealStyle} variant="screen" />
         <Motion animation={FLOAT_ANIMATION}>
           <Gift styleId={group.revealStyle} size={104} />

@@ -42,7 +42,7 @@ function StylePreview({ styleId }: { styleId: RevealStyleId }): ReactNode {
   return (
     <View
       aria-hidden
-      className="h-32 flex-row items-center justify-center gap-3 overflow-hidden rounded-card"
+      className="h-32 flex-row items-center justify-center gap-3 overflow-hidden rounded-card border border-border"
     >
       <Scenery styleId={styleId} variant="screen" isAnimated />
       <Motion animation={FLOAT_ANIMATION}>
@@ -74,7 +74,7 @@ export function RevealStylePicker({ label, value, onChange }: RevealStylePickerP
             containerClassName="h-[72px] flex-1"
             className={`rounded-card border-2 p-0.5 ${styleId === value ? 'border-accent' : 'border-transparent'}`}
           >
-            <View className="flex-1 items-center justify-center overflow-hidden rounded-small">
+            <View className="flex-1 items-center justify-center overflow-hidden rounded-small border border-border">
               <Scenery styleId={styleId} variant="screen" />
               <Gift styleId={styleId} size={36} />
             </View>

@@ -131,8 +131,14 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
         { ...GOLD_BOKEH, count: 11, size: [36, 104], opacity: [0.07, 0.18] },
         { ...SPARKLES, colors: ['#FFF3CF', '#FFD976'], count: 11, size: [9, 21] },
         GOLD_BAUBLES,
-        { kind: 'hill', color: '#FFD97638', height: 104, phase: 0.4 },
-        { kind: 'hill', color: '#FFE9AD47', height: 70, phase: 3 },
+        {
+          kind: 'hill',
+          color: '#D9A63C',
+          height: 100,
+          phase: 1.5,
+          props: { kind: 'pines', color: '#C48F26', detailColor: '#FFE9AD' },
+        },
+        { kind: 'hill', color: '#F2CF7A', height: 62, phase: 4 },
       ],
       banner: [
         { ...GOLD_BOKEH, count: 5, size: [26, 58], opacity: [0.08, 0.18] },
@@ -230,7 +236,7 @@ export const REVEAL_STYLES: Record<RevealStyleId, RevealStyle> = {
       ],
       banner: [
         { kind: 'dust', color: WHITE, count: 26 },
-        { kind: 'aurora', colors: ['#14B57E', '#7A4BE8'], opacity: 0.34 },
+        { kind: 'aurora', colors: ['#19C98C', '#7A4BE8'], opacity: 0.34 },
       ],
     },
   },

@@ -28,12 +28,12 @@ function createPieceLayer(
 ): object {
   const shape = SHAPES[getCyclicItem(shapes, index)];
   // A fountain: a fan of directions around straight up, with a few pieces thrown sideways.
-  const angle = sampleRange(index, 'x', [-1.9, 1.9]);
+  const angle = sampleRange(index, 'phase', [-1.9, 1.9]);
   const power = Math.sqrt(sampleRange(index, 'y', [0.08, 1]));
   const apexX = width * (0.5 + 0.56 * power * Math.sin(angle));
   const apexY = height * (0.43 - 0.47 * power * Math.cos(angle));
   const fallX = width * (0.5 + Math.sign(angle) * sampleRange(index, 'opacity', [0.3, 0.52]));
-  const startFrame = 1 + Math.round(sampleRange(index, 'phase') ** 2 * 12);
+  const startFrame = 1 + Math.round(sampleRange(index, 'x') ** 2 * 12);
   const apexFrame = startFrame + 26 + power * 16;
   const endFrame = sampleRange(index, 'speed', [140, FRAME_COUNT - 1]);
   const direction = index % 2 === 0 ? 1 : -1;

@@ -5,7 +5,7 @@ type Point = [x: number, y: number];
 /** The control points of a cubic Bézier easing curve. */
 export type Easing = readonly [x1: number, y1: number, x2: number, y2: number];
 
-export interface Keyframe {
+interface Keyframe {
   frame: number;
   value: number[];
   /** The easing toward the next keyframe. The default is linear. */
