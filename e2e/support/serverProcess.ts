@@ -8,8 +8,9 @@ import { promisify } from 'node:util';
 
 import { Client } from 'pg';
 
+import { DATABASE_URL } from '../../dev/databaseUrl';
+
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
-const DEFAULT_DATABASE_URL = 'postgres://localhost/giftwink';
 const LISTENING_PATTERN = /listening on (http:\S+)\s/;
 const MAX_CARGO_OUTPUT_BYTES = 64 * 1024 * 1024;
 
@@ -22,21 +23,29 @@ export interface TestServer {
   runQuery<Row>(sql: string, parameters?: unknown[]): Promise<Row[]>;
   /** Moves `expiresAt` of a group into the past. */
   expireGroup(groupId: string): Promise<void>;
+  /** Stalls each request that changes the group, until the returned function is called. */
+  lockGroup(groupId: string): Promise<() => Promise<void>>;
+  countBlockedQueries(): Promise<number>;
   /** Kills the server, runs `duringOutage`, and starts the server again on the same port. */
   runWhileStopped(duringOutage: () => Promise<void>): Promise<void>;
 }
 
 /** Returns DATABASE_URL with another database name. Like the server, it defaults to the OS user. */
 function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const url = new URL(DATABASE_URL);
   url.username ||= process.env.PGUSER ?? userInfo().username;
   url.pathname = databaseName;
   return url.href;
 }
 
-async function runQuery<Row>(databaseName: string, sql: string, parameters: unknown[] = []) {
+async function connectClient(databaseName: string): Promise<Client> {
   const client = new Client(getDatabaseUrl(databaseName));
   await client.connect();
+  return client;
+}
+
+async function runQuery<Row>(databaseName: string, sql: string, parameters: unknown[] = []) {
+  const client = await connectClient(databaseName);
   try {
     return (await client.query(sql, parameters)).rows as Row[];
   } finally {
@@ -77,6 +86,7 @@ async function killProcess(child: ChildProcess | undefined) {
 }
 
 /** A Playwright worker fixture. It builds the server unless SERVER_BINARY names an executable. */
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 export async function provideServer({}: object, provide: (server: TestServer) => Promise<void>) {
   const executable = process.env.SERVER_BINARY ?? (await buildServer());
   const databaseName = `giftwink_e2e_${randomUUID().replaceAll('-', '')}`;
@@ -114,6 +124,16 @@ export async function provideServer({}: object, provide: (server: TestServer) =>
       async expireGroup(groupId) {
         const sql = `UPDATE groups SET expires_at = now() - interval '1 minute' WHERE id = $1`;
         await runQuery(databaseName, sql, [groupId]);
+      },
+      async lockGroup(groupId) {
+        const client = await connectClient(databaseName);
+        await client.query('BEGIN');
+        await client.query('SELECT 1 FROM groups WHERE id = $1 FOR UPDATE', [groupId]);
+        return () => client.end();
+      },
+      async countBlockedQueries() {
+        const sql = `SELECT 1 FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
+        return (await runQuery(databaseName, sql, [databaseName])).length;
       },
       async runWhileStopped(duringOutage) {
         await killProcess(child);
