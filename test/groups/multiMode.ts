@@ -10,7 +10,7 @@ import {
   type TestPhone,
 } from './createTestPhone';
 
-export interface MultiModeGroup {
+interface MultiModeGroup {
   server: InMemoryServer;
   organizer: TestPhone;
   groupId: string;

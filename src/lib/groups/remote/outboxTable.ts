@@ -19,7 +19,7 @@ export interface OutboxEntry {
   errorCode: AppErrorCode | null;
 }
 
-export type NewOutboxEntry = Omit<OutboxEntry, 'id' | 'errorCode'>;
+type NewOutboxEntry = Omit<OutboxEntry, 'id' | 'errorCode'>;
 
 /** Returns the entries of `groupId` in delivery order. */
 export function selectOutbox(connection: SqlConnection, groupId: string): Promise<OutboxEntry[]> {
