@@ -58,6 +58,7 @@ test('impossible', async ({ page }) => {
   await tapSheetButton(page, 'Edit exclusions');
   await captureScreen(page, 'exclusions-impossible');
   await tapButton(page, 'Remove that exclusion');
+  await expect(getButton(page, 'Undo')).toBeVisible();
   await tapButton(page, 'Keep people apart');
   await selectNames(page, ['Ana', 'Dev']);
   await captureScreen(page, 'exclusion-picker-forced');
