@@ -41,7 +41,7 @@ export const NameTile = memo(function NameTile({
         <Avatar name={name} photo={photo} size={64} />
         {!seen && (
           <View
-            className="absolute -bottom-1 -right-3 h-9 w-9 items-center justify-center rounded-pill border-2 border-surface"
+            className="absolute -bottom-1.5 -right-4 h-9 w-9 items-center justify-center rounded-pill border-2 border-surface"
             style={{ backgroundColor: REVEAL_STYLES[styleId].gradient[0] }}
           >
             <Gift styleId={styleId} size={24} />
