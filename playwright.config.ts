@@ -48,7 +48,8 @@ export default defineConfig({
   webServer: process.env.APP_URL
     ? undefined
     : {
-        command: `expo export dev --platform web && expo serve dev --port ${EXPORT_PORT}`,
+        command: `expo export --platform web && expo serve --port ${EXPORT_PORT}`,
+        cwd: 'dev',
         port: EXPORT_PORT,
         timeout: 600_000,
       },

@@ -24,27 +24,47 @@ export interface WishAutosave {
   retry(): void;
 }
 
+interface WishAutosaveOptions {
+  groupId: string;
+  participantId: string;
+  texts: readonly string[];
+  storedItems: readonly string[];
+  /** Gets the stored items that did not come from `texts`: those of a newly claimed name. */
+  onItemsMerged(items: string[]): void;
+}
+
 /** Saves `texts` after a pause in typing, and at once when the screen or the app is left. */
-export function useWishAutosave(
-  groupId: string,
-  participantId: string,
-  texts: readonly string[],
-): WishAutosave {
+export function useWishAutosave({
+  groupId,
+  participantId,
+  texts,
+  storedItems,
+  onItemsMerged,
+}: WishAutosaveOptions): WishAutosave {
   const { groups } = useRepositories();
   const wishes = toStoredWishes(texts);
   const revision = JSON.stringify(wishes);
   const requestedRevision = useRef<string | null>(revision);
+  const knownItems = useRef(new Set(storedItems));
   const [result, setResult] = useState({ revision, isSaved: true });
   const saveWishList = useAction(groups.saveWishList);
 
   async function save(): Promise<void> {
     if (requestedRevision.current === revision) return;
     requestedRevision.current = revision;
+    wishes.items.forEach((item) => knownItems.current.add(item));
     const isSaved = await saveWishList.run(groupId, participantId, wishes);
     if (!isSaved) requestedRevision.current = null;
     setResult({ revision, isSaved });
   }
   const saveLatest = useEffectEvent(() => void save());
+
+  const reportMergedItems = useEffectEvent(onItemsMerged);
+  useEffect(() => {
+    const mergedItems = storedItems.filter((item) => !knownItems.current.has(item));
+    mergedItems.forEach((item) => knownItems.current.add(item));
+    if (mergedItems.length > 0) reportMergedItems(mergedItems);
+  }, [storedItems]);
 
   useEffect(() => {
     const timer = setTimeout(saveLatest, SAVE_DEBOUNCE_MS);

@@ -2,8 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { openSeededGroup } from '../../test/draw/openSeededGroup';
-import { getParticipantId } from '../../test/groups/createTestPhone';
-import { createMultiModeGroup } from '../../test/groups/multiMode';
+import { createTestPhone, getParticipantId } from '../../test/groups/createTestPhone';
+import { createMultiModeGroup, getStoredParticipant } from '../../test/groups/multiMode';
 import { enterText, renderApp, tapButton } from '../../test/renderApp';
 import { mockAppState } from '../../test/reveal/revealSteps';
 
@@ -113,4 +113,27 @@ it('shows an offline edit as "Waiting for connection"', async () => {
   await tapButton('Write my wishes');
   await enterText('Add a wish', 'Wool socks');
   expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
+});
+
+it('keeps the wishes of a claimed name that arrive while the editor is open', async () => {
+  const group = await createMultiModeGroup();
+  getStoredParticipant(group, 'Ben').wishItems = ['Tea'];
+  const phone = createTestPhone(group.server);
+  const stopRefusing = phone.intercept(
+    /^GET .*wishlist$/,
+    async () => new Response('', { status: 404 }),
+  );
+  await group.claimName('Ben', phone);
+  await renderApp(phone.services);
+  await tapButton(/^Book club, /);
+  await tapButton('Write my wishes');
+  await enterText('Add a wish', 'Socks');
+
+  stopRefusing();
+  await setAppState('active');
+  await screen.findByDisplayValue('Tea');
+  await enterText('Add a wish', 'Wool socks');
+  await waitFor(() =>
+    expect(getStoredParticipant(group, 'Ben').wishItems).toEqual(['Tea', 'Wool socks']),
+  );
 });

@@ -44,13 +44,23 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
   const [entryText, setEntryText] = useState('');
   const texts = [...rows.map(({ text }) => text), entryText];
   const results = validateWishRows(texts);
-  const autosave = useWishAutosave(groupId, participantId, texts);
+  const autosave = useWishAutosave({
+    groupId,
+    participantId,
+    texts,
+    storedItems: wishList.items,
+    onItemsMerged: appendRows,
+  });
   const isDelayed = useIsDeliveryDelayed(wishList.delivery);
   const wishCount = results.filter((result) => result?.error === null).length;
 
+  function appendRows(wishes: string[]): void {
+    const newRows = wishes.map((text) => ({ key: nextKey.current++, text }));
+    setRows((currentRows) => [...currentRows, ...newRows]);
+  }
+
   function submitEntry(text: string): void {
-    const newRows = parseWishes(text).map((wish) => ({ key: nextKey.current++, text: wish }));
-    setRows([...rows, ...newRows]);
+    appendRows(parseWishes(text));
     setEntryText('');
   }
 
