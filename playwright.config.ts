@@ -48,8 +48,7 @@ export default defineConfig({
   webServer: process.env.APP_URL
     ? undefined
     : {
-        command: `expo export --platform web && expo serve --port ${EXPORT_PORT}`,
-        cwd: 'dev',
+        command: `expo export --platform web dev && expo serve dev/dist --port ${EXPORT_PORT}`,
         port: EXPORT_PORT,
         timeout: 600_000,
       },
