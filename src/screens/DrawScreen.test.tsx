@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 
 import { AppError } from '@/lib/domain/errors';
 
-import { openSeededGroup } from '../../test/draw/openSeededGroup';
+import { openSeededGroup } from '../../test/openSeededGroup';
 import { tapButton } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

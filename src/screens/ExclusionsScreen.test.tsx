@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { openGroupAsMember, openSeededGroup } from '../../test/draw/openSeededGroup';
+import { openGroupAsMember, openSeededGroup } from '../../test/openSeededGroup';
 import { tapButton } from '../../test/renderApp';
 import type { GroupSeed } from '../../dev/seedGroup';
 

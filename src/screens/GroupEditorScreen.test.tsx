@@ -4,7 +4,7 @@ import { getRepositories } from '@/lib/groups/getRepositories';
 
 import { createInMemoryServer } from '../../dev/server/createInMemoryServer';
 import { createTestServices } from '../../test/createTestServices';
-import { openSeededGroup } from '../../test/draw/openSeededGroup';
+import { openSeededGroup } from '../../test/openSeededGroup';
 import { enterText, renderApp, tapButton } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-12-01T12:00') }));

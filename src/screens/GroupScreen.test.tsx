@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openSeededGroup } from '../../test/draw/openSeededGroup';
 import { listNames } from '../../test/groups/createTestPhone';
 import { createMultiModeGroup } from '../../test/groups/multiMode';
+import { openSeededGroup } from '../../test/openSeededGroup';
 import { enterText, renderApp, tapButton } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

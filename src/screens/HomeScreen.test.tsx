@@ -5,8 +5,8 @@ import { type GroupSeed, seedGroup } from '../../dev/seedGroup';
 import { createInMemoryServer } from '../../dev/server/createInMemoryServer';
 import { createTestServices } from '../../test/createTestServices';
 import { createMultiModeGroup } from '../../test/groups/multiMode';
+import { mockAppState } from '../../test/mockAppState';
 import { renderApp, tapButton } from '../../test/renderApp';
-import { mockAppState } from '../../test/reveal/revealSteps';
 
 const NAMES = ['Ana', 'Ben', 'Chloé'];
 

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { openSeededGroup } from '../../test/draw/openSeededGroup';
 import { createMultiModeGroup } from '../../test/groups/multiMode';
+import { openSeededGroup } from '../../test/openSeededGroup';
 import { enterText, renderApp, tapButton } from '../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());

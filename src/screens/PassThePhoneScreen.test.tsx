@@ -1,12 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { mockAppState } from '../../test/mockAppState';
 import { tapButton } from '../../test/renderApp';
-import {
-  mockAppState,
-  openGift,
-  openPassThePhone,
-  startReveal,
-} from '../../test/reveal/revealSteps';
+import { openGift, openPassThePhone, startReveal } from '../../test/revealSteps';
 
 const NAMES = ['Ana', 'Ben', 'Chloé'];
 const LARGE_GROUP_NAMES = [...Array.from({ length: 299 }, (_, index) => `Guest ${index}`), 'Zoë'];

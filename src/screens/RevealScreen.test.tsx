@@ -6,15 +6,15 @@ import { getRepositories } from '@/lib/groups/getRepositories';
 
 import type { GroupSeed } from '../../dev/seedGroup';
 import { createMultiModeGroup, delayNextResponse } from '../../test/groups/multiMode';
+import { mockAppState } from '../../test/mockAppState';
 import { renderApp, tapButton } from '../../test/renderApp';
 import {
   findGift,
-  mockAppState,
   openGift,
   openPassThePhone,
   queryMatchCard,
   startReveal,
-} from '../../test/reveal/revealSteps';
+} from '../../test/revealSteps';
 
 const NAMES = ['Ana', 'Ben', 'Cleo'];
 const LINKED_WISH = 'Socks https://shop.example/socks';

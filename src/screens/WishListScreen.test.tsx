@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
-import { openSeededGroup } from '../../test/draw/openSeededGroup';
 import { createTestPhone, getParticipantId } from '../../test/groups/createTestPhone';
 import { createMultiModeGroup, getStoredParticipant } from '../../test/groups/multiMode';
+import { mockAppState } from '../../test/mockAppState';
+import { openSeededGroup } from '../../test/openSeededGroup';
 import { enterText, renderApp, tapButton } from '../../test/renderApp';
-import { mockAppState } from '../../test/reveal/revealSteps';
 
 const OVERLONG_WISH = 'x'.repeat(130);
 

@@ -1,4 +1,4 @@
-import { installFakeTimers } from '../../../test/groups/multiMode';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { openEventStream } from './openEventStream';
 
 installFakeTimers();

@@ -1,6 +1,6 @@
 import { RequestError } from '../../../dev/server/RequestError';
 import { createTestServices } from '../../../test/createTestServices';
-import { advanceTimers, installFakeTimers, runUntilSettled } from '../../../test/groups/multiMode';
+import { advanceTimers, installFakeTimers, runUntilSettled } from '../../../test/fakeTimers';
 import { sendRequest } from './sendRequest';
 
 installFakeTimers();

@@ -1,12 +1,11 @@
 import { RequestError } from '../../../../dev/server/RequestError';
+import { installFakeTimers, runUntilSettled } from '../../../../test/fakeTimers';
 import { createTestPhone, readGroup } from '../../../../test/groups/createTestPhone';
 import {
   createMultiModeGroup,
   delayNextResponse,
   getStoredParticipant,
-  installFakeTimers,
   readSyncedGroup,
-  runUntilSettled,
 } from '../../../../test/groups/multiMode';
 
 const NOT_A_JPEG = 'data:image/jpeg;base64,AAAA';

@@ -1,10 +1,9 @@
+import { installFakeTimers, runUntilSettled } from '../../../../test/fakeTimers';
 import { dumpDatabase, readGroup } from '../../../../test/groups/createTestPhone';
 import {
   createMultiModeGroup,
   getStoredParticipant,
-  installFakeTimers,
   readSyncedGroup,
-  runUntilSettled,
 } from '../../../../test/groups/multiMode';
 
 const FIRST_DRAW = { previousDrawId: null, allowUnclaimed: false };

@@ -1,14 +1,12 @@
 import * as fc from 'fast-check';
 
+import { advanceTimers, installFakeTimers, runUntilSettled } from '../../../../test/fakeTimers';
 import { readGroup, type Interceptor } from '../../../../test/groups/createTestPhone';
 import {
-  advanceTimers,
   createMultiModeGroup,
   dropResponse,
   failRequest,
   getStoredParticipant,
-  installFakeTimers,
-  runUntilSettled,
 } from '../../../../test/groups/multiMode';
 
 const NETWORKS = {

@@ -1,5 +1,6 @@
 import { createInMemoryServer } from '../../../../dev/server/createInMemoryServer';
 import { RequestError } from '../../../../dev/server/RequestError';
+import { installFakeTimers, runUntilSettled } from '../../../../test/fakeTimers';
 import {
   advanceClock,
   createNewGroup,
@@ -12,9 +13,7 @@ import {
   createMultiModeGroup,
   dropResponse,
   failRequest,
-  installFakeTimers,
   readSyncedGroup,
-  runUntilSettled,
 } from '../../../../test/groups/multiMode';
 
 const FIRST_DRAW = { previousDrawId: null, allowUnclaimed: true };

@@ -1,10 +1,9 @@
+import { advanceTimers, installFakeTimers } from '../../../../test/fakeTimers';
 import { readGroup } from '../../../../test/groups/createTestPhone';
 import {
-  advanceTimers,
   createMultiModeGroup,
   failRequest,
   getStoredParticipant,
-  installFakeTimers,
   readSyncedGroup,
 } from '../../../../test/groups/multiMode';
 

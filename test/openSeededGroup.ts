@@ -1,9 +1,9 @@
 import { getRepositories } from '@/lib/groups/getRepositories';
 
-import { type GroupSeed, seedGroup } from '../../dev/seedGroup';
-import { createInMemoryServer } from '../../dev/server/createInMemoryServer';
-import { createTestServices } from '../createTestServices';
-import { renderApp, tapButton } from '../renderApp';
+import { type GroupSeed, seedGroup } from '../dev/seedGroup';
+import { createInMemoryServer } from '../dev/server/createInMemoryServer';
+import { createTestServices } from './createTestServices';
+import { renderApp, tapButton } from './renderApp';
 
 const DEFAULT_SEED = { name: 'Cousins', names: ['Ana', 'Ben', 'Chloé', 'Dev', 'Elif', 'Farid'] };
 

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { GroupSeed } from '../../dev/seedGroup';
-import { openSeededGroup } from '../draw/openSeededGroup';
-import { tapButton } from '../renderApp';
+import type { GroupSeed } from '../dev/seedGroup';
+import { openSeededGroup } from './openSeededGroup';
+import { tapButton } from './renderApp';
 
 /** Renders the app with a drawn single-mode group and opens Pass the phone. */
 export async function openPassThePhone(seed: GroupSeed = {}) {
@@ -35,21 +34,4 @@ export async function openGift() {
 /** Includes hidden elements, so that a card that is merely invisible still counts. */
 export function queryMatchCard() {
   return screen.queryByTestId('matchCard', { includeHiddenElements: true });
-}
-
-/** Makes `AppState` listeners work in the calling file. Returns the function that emits a state. */
-export function mockAppState() {
-  const listeners = new Set<(state: AppStateStatus) => void>();
-  beforeEach(() => {
-    AppState.currentState = 'active';
-    jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-      listeners.add(listener);
-      return { remove: () => void listeners.delete(listener) };
-    });
-  });
-  return (state: AppStateStatus) =>
-    act(async () => {
-      AppState.currentState = state;
-      listeners.forEach((listener) => listener(state));
-    });
 }
