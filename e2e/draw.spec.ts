@@ -6,11 +6,10 @@ import {
   expectDrawnHeading,
   FAMILIES,
   openExclusions,
-  openSeededGroup,
   selectNames,
 } from './support/draw';
 import { expect, test } from './support/fixtures';
-import { drawNames } from './support/groups';
+import { drawNames, openSeededGroup } from './support/groups';
 import {
   getButton,
   getText,
@@ -42,7 +41,7 @@ async function readMatches(page: Page, groupId: string): Promise<Record<string, 
   }, groupId);
 }
 
-async function keepApart(page: Page, names: string[]) {
+async function addExclusions(page: Page, names: string[]) {
   await tapButton(page, 'Keep people apart');
   await selectNames(page, names);
   await tapButton(page, 'Keep apart');
@@ -67,8 +66,8 @@ test('acceptance check 3: an impossible draw is explained and the status stays s
   page,
 }) => {
   const { id } = await openExclusions(page, { names: THREE_NAMES });
-  await keepApart(page, ['Ana', 'Ben']);
-  await keepApart(page, ['Ana', 'Chloé']);
+  await addExclusions(page, ['Ana', 'Ben']);
+  await addExclusions(page, ['Ana', 'Chloé']);
   await expect(getText(page, 'Kept apart · 2 pairs')).toBeVisible();
   await tapButton(page, 'Back');
   await tapButton(page, 'Draw names');
@@ -82,7 +81,7 @@ test('acceptance check 3: an impossible draw is explained and the status stays s
 
 test('acceptance check 4: an excluded couple is never matched in 50 draws', async ({ page }) => {
   const { id } = await openExclusions(page, { names: [...THREE_NAMES, 'Dev'] });
-  await keepApart(page, ['Ana', 'Ben']);
+  await addExclusions(page, ['Ana', 'Ben']);
   await expect(getText(page, 'Kept apart · 1 pair')).toBeVisible();
 
   const drawIds = new Set();
@@ -128,8 +127,8 @@ test('the suggested removal makes an impossible draw possible', async ({ page })
 test('households of 3 and 4 take two steps and survive a restart', async ({ page }) => {
   const family = ['Dev', 'Elif', 'Farid', 'Greta'];
   const { name } = await openExclusions(page, { names: [...THREE_NAMES, ...family, 'Hugo'] });
-  await keepApart(page, THREE_NAMES);
-  await keepApart(page, family);
+  await addExclusions(page, THREE_NAMES);
+  await addExclusions(page, family);
   await expect(getText(page, 'Kept apart · 9 pairs')).toBeVisible();
   await expect(getText(page, 'A draw is possible')).toBeVisible();
 

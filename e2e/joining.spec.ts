@@ -33,7 +33,7 @@ async function decodeQrCode(page: Page) {
   return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }
 
-async function askToJoin(page: Page, joinCode: string, name: string) {
+async function sendJoinRequest(page: Page, joinCode: string, name: string) {
   await enterJoinCode(page, joinCode);
   await tapButton(page, 'I’m not listed');
   await getField(page, 'Your name').fill(name);
@@ -177,7 +177,7 @@ test('an unlisted person becomes a member once the organizer approves', async ({
 }) => {
   const { joinCode } = await openOrganizerGroup();
   const dev = await launchPhone();
-  await askToJoin(dev, joinCode, 'Dev');
+  await sendJoinRequest(dev, joinCode, 'Dev');
 
   await tapButton(page, 'Approve Dev');
 
@@ -192,7 +192,7 @@ test('the draw declines a pending request, and "I’m not listed" then says why'
 }) => {
   const { groupId, joinCode } = await openOrganizerGroup();
   const dev = await launchPhone();
-  await askToJoin(dev, joinCode, 'Dev');
+  await sendJoinRequest(dev, joinCode, 'Dev');
 
   await drawNames(page, groupId);
 

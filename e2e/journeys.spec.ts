@@ -1,7 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { confirmDraw, expectDrawnHeading, FAMILIES, selectNames } from './support/draw';
 import {
   chooseGroupOption,
@@ -14,13 +12,12 @@ import {
 import {
   getButton,
   getField,
-  holdGift,
   openApp,
   tapButton,
   tapSheetButton,
   typeNames,
 } from './support/phone';
-import { startReveal } from './support/reveal';
+import { holdGift, revealOwnMatch, startReveal } from './support/reveal';
 
 test.describe.configure({ timeout: 600_000 });
 
@@ -77,14 +74,6 @@ async function claimOtherNames(serverUrl: string, joinCode: string, keptName: st
     });
     expect(response.ok).toBe(true);
   }
-}
-
-async function revealOwnMatch(page: Page) {
-  await tapButton(page, 'Open my gift');
-  const receiverName = await holdGift(page);
-  await tapButton(page, 'Hide and close');
-  await expect(getButton(page, 'Open my gift again')).toBeVisible();
-  return receiverName;
 }
 
 test('an office of 60 gets through a wrong claim, a latecomer and a redraw', async ({

@@ -14,17 +14,13 @@ import {
   pickName,
   test,
 } from './support/multiMode';
-import { holdGift, tapButton, tapSheetButton } from './support/phone';
+import { tapButton, tapSheetButton } from './support/phone';
+import { openOwnGift } from './support/reveal';
 
 function listDrawNotifications(page: Page) {
   return page.evaluate(() =>
     giftwinkDev.controls.getState().shownNotifications.filter(({ channel }) => channel === 'draws'),
   );
-}
-
-async function openGift(page: Page) {
-  await tapButton(page, 'Open my gift');
-  return holdGift(page);
 }
 
 test('acceptance check 7: a second phone is notified that names are drawn', async ({
@@ -89,7 +85,7 @@ test('acceptance check 8: only the giver sees a wish, and a third phone cannot r
   await expect.poll(findOwners).toHaveLength(1);
   await drawNames(page, groupId);
 
-  const receiverNames = [await openGift(page), await openGift(cleo)];
+  const receiverNames = [await openOwnGift(page), await openOwnGift(cleo)];
 
   expect(receiverNames.filter((name) => name === 'Ben')).toHaveLength(1);
   const [giver, thirdPhone] = receiverNames[0] === 'Ben' ? [page, cleo] : [cleo, page];
@@ -119,7 +115,7 @@ test('a latecomer claims a name after "Draw anyway" and opens their gift', async
   await pickName(cleo, 'Cleo');
   await tapButton(cleo, 'Later');
 
-  expect(['Ana', 'Ben']).toContain(await openGift(cleo));
+  expect(['Ana', 'Ben']).toContain(await openOwnGift(cleo));
 });
 
 test('a redraw clears "seen", notifies again and shows the new match', async ({
@@ -131,7 +127,7 @@ test('a redraw clears "seen", notifies again and shows the new match', async ({
   const { groupId, joinCode } = await openOrganizerGroup({ names: ['Ben', 'Cleo', 'Dev', 'Elif'] });
   const ben = await launchMember(joinCode, 'Ben');
   await drawNames(page, groupId);
-  await openGift(ben);
+  await openOwnGift(ben);
   await tapButton(ben, 'Hide and close');
   await expect(page.getByTestId('participant-Ben')).toContainText('Seen');
 
@@ -144,7 +140,7 @@ test('a redraw clears "seen", notifies again and shows the new match', async ({
     .toEqual(['Names have been drawn', 'Names have been drawn again']);
   const fetchAsBen = await createPhoneFetch(ben);
   const response = await fetchAsBen(`${server.url}/groups/${groupId}/assignment`);
-  expect(await openGift(ben)).toBe((await response.json()).receiver.name);
+  expect(await openOwnGift(ben)).toBe((await response.json()).receiver.name);
 });
 
 test('a draw whose response is lost is stored once', async ({

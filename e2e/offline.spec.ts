@@ -17,8 +17,9 @@ import {
   GROUP_NAME,
   test,
 } from './support/multiMode';
-import { getButton, getField, holdGift, openGroup, restartApp, tapButton } from './support/phone';
+import { getButton, getField, openGroup, restartApp, tapButton } from './support/phone';
 import { choosePhoto, createPortrait } from './support/photos';
+import { holdGift, revealOwnMatch } from './support/reveal';
 import type { TestServer } from './support/serverProcess';
 
 /** Longer than the longest backoff. */
@@ -78,10 +79,7 @@ test('a match that was opened once opens again after an offline cold start', asy
 }) => {
   const { groupId } = await openOrganizerGroup();
   await drawNames(page, groupId);
-  await tapButton(page, 'Open my gift');
-  const expectedName = await holdGift(page);
-  await tapButton(page, 'Hide and close');
-  await expect(getButton(page, 'Open my gift again')).toBeVisible();
+  const expectedName = await revealOwnMatch(page);
 
   await restartAppOffline(page);
   await openGroup(page, GROUP_NAME);

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getButton, holdGift, openGroup, restartApp, tapButton } from './support/phone';
-import { openPassThePhone, startReveal } from './support/reveal';
+import { getButton, openGroup, restartApp, tapButton } from './support/phone';
+import { holdGift, openPassThePhone, startReveal } from './support/reveal';
 
 /** Twice the delay of the automatic request. */
 const OBSERVATION_DURATION_MS = 3000;

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getButton, getText, holdGift, openGroup, restartApp, tapButton } from './support/phone';
-import { openPassThePhone, pressGift, startReveal } from './support/reveal';
+import { getButton, getText, openGroup, restartApp, tapButton } from './support/phone';
+import { holdGift, openPassThePhone, pressGift, startReveal } from './support/reveal';
 
 const HOLD_DURATION_MS = 1500;
 /** Timers and animation frames round their timestamps differently. */

@@ -5,21 +5,13 @@ import {
   expectDrawnHeading,
   FAMILIES,
   openExclusions,
-  openSeededGroup,
   selectNames,
 } from '../support/draw';
-import { claimName, SIX_NAMES } from '../support/groups';
+import { claimName, openSeededGroup, SIX_NAMES } from '../support/groups';
 import { getButton, getText, openApp, tapButton, tapSheetButton } from '../support/phone';
 import { expect, test } from '../support/server';
 import { captureScreen } from './captureScreen';
-
-const LONG_NAMES = [
-  'Maximiliane Featherstonehaugh',
-  'Bartholomew Wolfeschlegelstein',
-  'María de los Ángeles Fernández',
-  'Oluwadamilola Adeyemi-Johnson',
-  'Christopher Papadopoulos-Smith',
-];
+import { LONGEST_NAMES } from './samples';
 
 test('exclusions', async ({ page }) => {
   await openExclusions(page, { names: [...SIX_NAMES, 'Greta', 'Hugo'] });
@@ -71,15 +63,15 @@ test('impossible', async ({ page }) => {
 
 test('long names', async ({ page }) => {
   await openSeededGroup(page, {
-    names: LONG_NAMES,
-    households: [LONG_NAMES.slice(0, 4), LONG_NAMES.slice(3)],
+    names: LONGEST_NAMES,
+    households: [LONGEST_NAMES.slice(0, 4), LONGEST_NAMES.slice(3)],
   });
   await tapButton(page, 'Draw names');
   await captureScreen(page, 'draw-impossible-long-names');
   await tapSheetButton(page, 'Edit exclusions');
   await captureScreen(page, 'exclusions-long-names');
   await tapButton(page, 'Keep people apart');
-  await selectNames(page, [LONG_NAMES[0]!, LONG_NAMES[4]!]);
+  await selectNames(page, [LONGEST_NAMES[0]!, LONGEST_NAMES[4]!]);
   await captureScreen(page, 'exclusion-picker-long-names');
 });
 

@@ -5,25 +5,18 @@ import { claimName, drawNames, seedGroup, SIX_NAMES } from '../support/groups';
 import {
   getButton,
   getText,
-  holdGift,
   openApp,
   openGroup,
   tapButton,
   tapSheetButton,
 } from '../support/phone';
 import { createPortrait } from '../support/photos';
-import { openPassThePhone, pressGift, startReveal, tapName } from '../support/reveal';
+import { holdGift, openPassThePhone, pressGift, startReveal, tapName } from '../support/reveal';
 import { expect, test } from '../support/server';
 import { captureScreen } from './captureScreen';
+import { LONGEST_NAME, LONGEST_NAMES, LONGEST_WISH } from './samples';
 
 const WISH_ITEMS = ['Wool socks, size 43', 'Anything with ginger', 'A pocket sketchbook'];
-const LONGEST_NAMES = [
-  'Maximiliane Wolkenstein-Ortega',
-  'Bartholomew Featherstonehaughs',
-  'Wilhelmina Vandenberghe-Okafor',
-];
-const LONGEST_WISH =
-  'A hand-knitted scarf in dark green or mustard yellow, at least two metres long, and please nothing itchy or with tassels';
 
 function assignWishes(names: string[], items: string[]) {
   return Object.fromEntries(names.map((name) => [name, items]));
@@ -48,7 +41,7 @@ test('reveal with the longest names and wishes', async ({ page }) => {
   const wishes = assignWishes(LONGEST_NAMES, Array<string>(20).fill(LONGEST_WISH));
   await openPassThePhone(page, { revealStyle: 'frost', names: LONGEST_NAMES, wishes });
   await captureScreen(page, 'pass-the-phone-longest');
-  await startReveal(page, 'Maximiliane Wolkenstein-Ortega');
+  await startReveal(page, LONGEST_NAME);
   await pressGift(page);
   await page.mouse.up();
   await captureScreen(page, 'reveal-longest-released-early');

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { seedGroup, SIX_NAMES } from './groups';
-import { openApp, openGroup, tapButton, tapSheetButton } from './phone';
+import { openSeededGroup, seedGroup, SIX_NAMES } from './groups';
+import { tapButton, tapSheetButton } from './phone';
 
 const FIRST_NAMES = [
   ...SIX_NAMES,
@@ -25,14 +25,6 @@ const LAST_NAMES =
 export const FAMILIES = LAST_NAMES.map((lastName) =>
   FIRST_NAMES.map((firstName) => `${firstName} ${lastName}`),
 );
-
-/** Launches the app with one group, opens that group and returns it. */
-export async function openSeededGroup(page: Page, seed: GroupSeed, serverUrl?: string) {
-  await openApp(page, serverUrl);
-  const group = await seedGroup(page, { names: SIX_NAMES, ...seed });
-  await openGroup(page, group.name);
-  return group;
-}
 
 export async function openExclusions(page: Page, seed: GroupSeed) {
   const group = await openSeededGroup(page, seed);

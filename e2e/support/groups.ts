@@ -2,12 +2,21 @@ import type { Page } from '@playwright/test';
 
 import type {} from '../../dev/devApi';
 import type { GroupSeed } from '../../dev/seedGroup';
+import { openApp, openGroup } from './phone';
 
 export const SIX_NAMES = ['Ana', 'Ben', 'Chloé', 'Dev', 'Elif', 'Farid'];
 
 /** Stores a group on the phone of `page`, where the app must be open, and returns it. */
 export function seedGroup(page: Page, seed: GroupSeed) {
   return page.evaluate((pageSeed) => giftwinkDev.seedGroup(pageSeed), seed);
+}
+
+/** Launches the app with one group, opens that group and returns it. */
+export async function openSeededGroup(page: Page, seed: GroupSeed, serverUrl?: string) {
+  await openApp(page, serverUrl);
+  const group = await seedGroup(page, { names: SIX_NAMES, ...seed });
+  await openGroup(page, group.name);
+  return group;
 }
 
 /** Claims `name` for the phone of `page` without going through the screens. */

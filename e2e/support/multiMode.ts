@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { claimName, seedGroup } from './groups';
+import { claimName, openSeededGroup, seedGroup } from './groups';
 import {
   getButton,
   getField,
@@ -29,15 +29,11 @@ interface MultiModeFixtures {
 export const test = serverTest.extend<MultiModeFixtures>({
   openOrganizerGroup: ({ page, server }, provide) =>
     provide(async (seed) => {
-      await openApp(page, server.url);
-      const group = await seedGroup(page, {
-        name: GROUP_NAME,
-        mode: 'multi',
-        organizerName: 'Ana',
-        names: ['Ben', 'Cleo'],
-        ...seed,
-      });
-      await openGroup(page, GROUP_NAME);
+      const group = await openSeededGroup(
+        page,
+        { name: GROUP_NAME, mode: 'multi', organizerName: 'Ana', names: ['Ben', 'Cleo'], ...seed },
+        server.url,
+      );
       return { groupId: group.id, joinCode: group.joinCode! };
     }),
   launchPhone: ({ createPhone, server }, provide) =>

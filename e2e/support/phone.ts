@@ -3,8 +3,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type {} from '../../dev/devApi';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
-/** Longer than the 1.5 s that open a gift. */
-const HOLD_TIMEOUT_MS = 15_000;
 
 async function waitForHome(page: Page) {
   await expect(getButton(page, 'New group')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
@@ -48,20 +46,6 @@ export async function tapSheetButton(page: Page, name: string | RegExp) {
 export async function openGroup(page: Page, groupName: string) {
   await page.getByRole('button', { name: `${groupName}, ` }).click();
   await expect(page.getByRole('heading', { name: groupName, exact: true })).toBeVisible();
-}
-
-/** Holds the gift until the card shows, and returns the receiver's name. */
-export async function holdGift(page: Page) {
-  const gift = getButton(page, 'Open gift');
-  await expect(gift).toBeEnabled();
-  const bounds = await gift.boundingBox();
-  if (!bounds) throw new Error('The gift has no bounding box.');
-  await page.mouse.move(bounds.x + bounds.width / 2, bounds.y + bounds.height / 2);
-  await page.mouse.down();
-  const receiverName = page.getByTestId('receiverName');
-  await expect(receiverName).toBeVisible({ timeout: HOLD_TIMEOUT_MS });
-  await page.mouse.up();
-  return receiverName.innerText();
 }
 
 export function getField(page: Page, name: string) {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
-import { seedGroup } from './groups';
-import { openApp, openGroup, tapButton } from './phone';
+import { openSeededGroup } from './groups';
+import { tapButton } from './phone';
 
 /** A drawn portrait: a face on a sky-blue ground, with a green band along the bottom. */
 export function createPortrait(width: number, height: number): Sharp {
@@ -21,9 +21,7 @@ export function createPortrait(width: number, height: number): Sharp {
 
 /** Launches the app with a single-mode group and opens Ana's participant editor. */
 export async function openParticipantEditor(page: Page) {
-  await openApp(page);
-  await seedGroup(page, { names: ['Ana', 'Ben', 'Chloé'] });
-  await openGroup(page, 'Cousins');
+  await openSeededGroup(page, { names: ['Ana', 'Ben', 'Chloé'] });
   await tapButton(page, /^Ana/);
 }
 
