@@ -113,17 +113,17 @@ test('the second claim of a name shows "Already claimed" and refreshes the list'
   launchPhone,
 }) => {
   const { joinCode } = await openOrganizerGroup();
-  const [first, second] = [await launchPhone(), await launchPhone()];
-  await enterJoinCode(second, joinCode);
-  await tapButton(second, 'Ben');
-  await claimName(first, joinCode, 'Ben');
+  const [firstPhone, secondPhone] = [await launchPhone(), await launchPhone()];
+  await enterJoinCode(secondPhone, joinCode);
+  await tapButton(secondPhone, 'Ben');
+  await claimName(firstPhone, joinCode, 'Ben');
 
-  await tapSheetButton(second, 'Yes, I’m Ben');
+  await tapSheetButton(secondPhone, 'Yes, I’m Ben');
 
-  await expectText(second, /^Already claimed/);
-  await expect(getButton(second, 'Ben')).toBeHidden();
-  await pickName(second, 'Cleo');
-  await expectText(second, 'You’re in, Cleo!');
+  await expectText(secondPhone, /^Already claimed/);
+  await expect(getButton(secondPhone, 'Ben')).toBeHidden();
+  await pickName(secondPhone, 'Cleo');
+  await expectText(secondPhone, 'You’re in, Cleo!');
 });
 
 test('after a wrong claim the phone picks the right name and keeps its wishes', async ({
@@ -154,7 +154,7 @@ test('after a wrong claim the phone picks the right name and keeps its wishes', 
   ]);
 });
 
-test('a member who leaves before the draw frees their name', async ({
+test('a member who leaves before the draw releases their name', async ({
   page,
   openOrganizerGroup,
   launchMember,

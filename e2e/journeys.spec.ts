@@ -59,7 +59,7 @@ test('a family of 15 in three households draws and reveals on one phone', async 
   await expectText(page, /^Everyone has seen/);
 });
 
-/** Claims every free name except `keptName` over HTTP, each with a secret of its own. */
+/** Claims every unclaimed name except `keptName` over HTTP, each with a secret of its own. */
 async function claimOtherNames(serverUrl: string, joinCode: string, keptName: string) {
   const preview = await (await fetch(`${serverUrl}/groups/by-code/${joinCode}`)).json();
   for (const { id, name } of preview.unclaimedParticipants) {
@@ -76,7 +76,7 @@ async function claimOtherNames(serverUrl: string, joinCode: string, keptName: st
   }
 }
 
-test('an office of 60 gets through a wrong claim, a latecomer and a redraw', async ({
+test('an office of 60 recovers from a wrong claim, a latecomer and a redraw', async ({
   page,
   server,
   launchPhone,

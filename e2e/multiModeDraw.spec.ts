@@ -167,7 +167,7 @@ test('a draw whose response is lost is stored once', async ({
   expect(drawIds).toEqual([group?.draw_id, group?.draw_id]);
 });
 
-test('a deleted group leaves the phones of its members', async ({
+test('a deleted group is removed from the phones of its members', async ({
   page,
   openOrganizerGroup,
   launchMember,

@@ -139,7 +139,9 @@ test('a finger that slides off the gift cancels the hold', async ({ page }) => {
   await expectMatchAbsent(page);
 });
 
-test('the card is covered for good when the app goes to the background', async ({ page }) => {
+test('the card is covered, and stays covered, when the app goes to the background', async ({
+  page,
+}) => {
   await startAnasReveal(page);
   await holdGift(page);
   for (const value of ['hidden', 'visible']) {

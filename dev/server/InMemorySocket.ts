@@ -54,7 +54,7 @@ export class InMemorySocket {
     this.dispatchLater(() => this.onmessage?.({ data: JSON.stringify(event) }));
   }
 
-  /** Uses a promise, which fake timers do not hold back. */
+  /** Uses a promise, which fake timers do not delay. */
   private dispatchLater(dispatch: () => void): void {
     void Promise.resolve().then(dispatch);
   }

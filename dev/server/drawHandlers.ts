@@ -17,11 +17,11 @@ function parseAssignments(
     new Set(receivers.values()).size === assignments.length &&
     assignments.every(({ giverId, receiverId }) => giverId !== receiverId && receivers.has(receiverId));
   if (!isDerangement) throw new RequestError('invalid_draw', 'assignments');
-  const fitsGroup =
+  const isValidForGroup =
     participants.length === receivers.size &&
     participants.every(({ id }) => receivers.has(id)) &&
     exclusions.every(({ aId, bId }) => receivers.get(aId) !== bId && receivers.get(bId) !== aId);
-  if (!fitsGroup) throw new RequestError('group_changed', 'assignments');
+  if (!isValidForGroup) throw new RequestError('group_changed', 'assignments');
   return receivers;
 }
 

@@ -12,12 +12,14 @@ function deliverNotifications(store: StandInStore, notifications: LocalNotificat
 export function deliverDueNotifications(store: StandInStore): void {
   const now = getStandInTime(store);
   const { scheduledNotifications } = store.getState();
-  const due = scheduledNotifications.filter(({ fireAt }) => Date.parse(fireAt) <= now);
-  if (due.length === 0) return;
+  const dueNotifications = scheduledNotifications.filter(({ fireAt }) => Date.parse(fireAt) <= now);
+  if (dueNotifications.length === 0) return;
   store.setState({
-    scheduledNotifications: scheduledNotifications.filter((entry) => !due.includes(entry)),
+    scheduledNotifications: scheduledNotifications.filter(
+      (entry) => !dueNotifications.includes(entry),
+    ),
   });
-  deliverNotifications(store, due);
+  deliverNotifications(store, dueNotifications);
 }
 
 export function createNotificationsStandIn(store: StandInStore): Notifications {

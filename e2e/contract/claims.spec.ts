@@ -130,7 +130,10 @@ describeContract(() => {
     expect(await getOutcome(group.fetchGroup(dev))).toBe('403 forbidden');
   });
 
-  test('makes the sender of an approved request a member, for good', async ({ server, group }) => {
+  test('makes the sender of an approved request a member permanently', async ({
+    server,
+    group,
+  }) => {
     const dev = createCaller(server);
     const { send, read, decide, withdraw } = createJoinRequest(group, dev);
     await getData(send());

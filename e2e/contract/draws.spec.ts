@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createCycle, describeContract, expect, getData, getOutcome, test } from './fixtures';
 
 describeContract(() => {
-  test('returns only the own match, with its wishes', async ({ group }) => {
+  test('returns only the match of the caller, with its wishes', async ({ group }) => {
     const { ana, ben, ids, params } = group;
     const fetchMatch = (caller = ana) => caller.GET('/groups/{id}/assignment', { params });
     const body = { wishItems: ['Socks'] };
@@ -67,7 +67,7 @@ describeContract(() => {
     expect(outcomes).toEqual(Array(3).fill('409 group_frozen'));
   });
 
-  test('ties seen to one draw', async ({ group }) => {
+  test('scopes seen to one drawId', async ({ group }) => {
     const drawId = randomUUID();
     const params = { path: { id: group.ids.ben } };
     async function markSeen(): Promise<boolean | undefined> {

@@ -4,7 +4,7 @@ export { expect };
 
 const LOCAL_HOSTS = ['localhost', '127.0.0.1'];
 
-/** Records uncaught errors and blocks requests that would leave this computer. */
+/** Records uncaught errors and blocks requests to hosts outside `LOCAL_HOSTS`. */
 async function watchContext(context: BrowserContext, faults: string[]) {
   context.on('weberror', (webError) => faults.push(`Uncaught: ${webError.error().stack}`));
   await context.route(

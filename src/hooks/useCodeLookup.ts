@@ -22,7 +22,7 @@ interface CodeLookup {
   submit(): void;
 }
 
-/** Looks a join code up and opens Claim, or the group itself if this phone is in it already. */
+/** Looks up a join code and opens Claim, or the group itself if this phone is in it already. */
 export function useCodeLookup(): CodeLookup {
   const navigation = useAppNavigation();
   const { groups, memberships } = useRepositories();

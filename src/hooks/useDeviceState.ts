@@ -12,7 +12,7 @@ export function useDeviceStateStore(): DeviceStateStore {
   return getDeviceStateStore(useServices().database);
 }
 
-/** Selects from this phone's settings and bookkeeping, which `DeviceEffects` loads at launch. */
+/** Selects from this phone's stored `DeviceState`, which `DeviceEffects` loads at launch. */
 export function useDeviceState<Value>(selector: (state: DeviceState) => Value): Value {
   return useStore(useDeviceStateStore(), selector);
 }

@@ -5,7 +5,7 @@ import type { GroupPreview } from '@/lib/domain/types';
 import { queryKeys } from './queryKeys';
 import { useRepositories } from './useServices';
 
-/** A phone without a name has no live connection, so it polls for names that become free. */
+/** A phone without a name has no live connection, so it polls for released names. */
 const POLL_INTERVAL_MS = 15_000;
 
 export function useGroupPreview(

@@ -6,12 +6,12 @@ import { isReviewDue, setLastReviewRequest } from '@/lib/device/reviewRequests';
 import { useIsAppActive } from './useIsAppActive';
 import { useServices } from './useServices';
 
-/** Outlasts a screen transition, and leaves a moment to see the finished state. */
+/** Longer than a screen transition, so that the finished state is visible first. */
 const PROMPT_DELAY_MS = 1500;
 
 /**
  * Requests the system's rate prompt once `isFinished` is true and the calling screen has stayed
- * in front for a moment, at most once in 120 days. A reveal screen must not call it.
+ * focused for `PROMPT_DELAY_MS`, at most once in 120 days. A reveal screen must not call it.
  */
 export function useReviewPrompt(isFinished: boolean): void {
   const services = useServices();

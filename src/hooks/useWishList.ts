@@ -33,7 +33,7 @@ interface WishAutosaveOptions {
   onItemsMerged(items: string[]): void;
 }
 
-/** Saves `texts` after a pause in typing, and at once when the screen or the app is left. */
+/** Saves `texts` after `SAVE_DEBOUNCE_MS`, and immediately when the screen or the app is left. */
 export function useWishAutosave({
   groupId,
   participantId,
@@ -49,7 +49,7 @@ export function useWishAutosave({
   const [result, setResult] = useState({ revision, isSaved: true });
   const saveWishList = useAction(groups.saveWishList);
 
-  async function save(): Promise<void> {
+  async function saveRevision(): Promise<void> {
     if (requestedRevision.current === revision) return;
     requestedRevision.current = revision;
     wishes.items.forEach((item) => knownItems.current.add(item));
@@ -57,7 +57,7 @@ export function useWishAutosave({
     if (!isSaved) requestedRevision.current = null;
     setResult({ revision, isSaved });
   }
-  const saveLatest = useEffectEvent(() => void save());
+  const saveLatest = useEffectEvent(() => void saveRevision());
 
   const reportMergedItems = useEffectEvent(onItemsMerged);
   useEffect(() => {
@@ -82,6 +82,6 @@ export function useWishAutosave({
   const finishedStatus = result.isSaved ? 'saved' : 'failed';
   return {
     status: result.revision === revision ? finishedStatus : 'saving',
-    retry: () => void save(),
+    retry: () => void saveRevision(),
   };
 }

@@ -26,7 +26,7 @@ async function confirmDraw(confirmLabel = 'Draw now') {
 }
 
 describe('the confirmation', () => {
-  it('draws nothing if it is cancelled', async () => {
+  it('draws nothing if it is canceled', async () => {
     const { loadGroup } = await openSeededGroup();
     await confirmDraw('Not yet');
     await waitFor(() => expect(screen.queryByText('Draw now')).not.toBeOnTheScreen());

@@ -14,7 +14,7 @@ function listTiles() {
 }
 
 describe('progress', () => {
-  it('ticks and counts the people who have looked', async () => {
+  it('ticks and counts the people who have seen their match', async () => {
     await openPassThePhone({ names: NAMES, seenNames: ['Ben'] });
     expect(listTiles().map(({ props }) => props.accessibilityLabel)).toEqual([
       'Ana, not seen yet',

@@ -81,7 +81,7 @@ describe('on a shared phone', () => {
   });
 
   it.each(['inactive', 'background'] as const)(
-    'covers the card for good when the app becomes %s',
+    'covers the card, and keeps it covered, when the app becomes %s',
     async (state) => {
       const { isSeen } = await startAnasReveal();
       await openGift();

@@ -10,8 +10,11 @@ import type { NewGroup, Repositories } from '@/lib/groups/GroupRepository';
 
 import { createTestServices, type TestServices } from '../createTestServices';
 
-/** Replaces the network between a phone and the server. `forward` sends the request on. */
-export type Interceptor = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
+/** Replaces the network between a phone and the server. `forwardRequest` calls the server. */
+export type Interceptor = (
+  request: Request,
+  forwardRequest: () => Promise<Response>,
+) => Promise<Response>;
 
 export interface TestPhone extends Repositories {
   services: TestServices;
@@ -36,9 +39,9 @@ export function createTestPhone(server?: ServerTransport): TestPhone {
           const path = new URL(request.url).pathname.replace(UUID_PATTERN, '{id}');
           const route = `${request.method} ${path}`;
           requestLog.push(route);
-          const forward = () => server.fetch(request);
+          const forwardRequest = () => server.fetch(request);
           const rule = [...rules].find(({ pattern }) => pattern.test(route));
-          return rule ? rule.interceptor(request, forward) : forward();
+          return rule ? rule.interceptor(request, forwardRequest) : forwardRequest();
         },
       },
     },

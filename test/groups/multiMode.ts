@@ -78,9 +78,9 @@ export const failRequest: Interceptor = () =>
   Promise.reject(new TypeError('Network request failed'));
 
 /** The server handles the request, and the phone gets a network error. */
-export const dropResponse: Interceptor = async (request, forward) => {
-  await forward();
-  return failRequest(request, forward);
+export const dropResponse: Interceptor = async (request, forwardRequest) => {
+  await forwardRequest();
+  return failRequest(request, forwardRequest);
 };
 
 /** Delays the response to the next request that matches `pattern` until `resume` is called. */
@@ -88,9 +88,9 @@ export function delayNextResponse(phone: TestPhone, pattern: RegExp) {
   let resume!: () => void;
   const resumed = new Promise<void>((resolve) => (resume = resolve));
   const handled = new Promise<void>((resolve) => {
-    const removeRule = phone.intercept(pattern, async (_request, forward) => {
+    const removeRule = phone.intercept(pattern, async (_request, forwardRequest) => {
       removeRule();
-      const response = await forward();
+      const response = await forwardRequest();
       resolve();
       await resumed;
       return response;

@@ -56,7 +56,7 @@ it('shows the banner on the next open if permission was denied, and it opens the
   expect(await screen.findByRole('heading', { name: 'Book club' })).toBeOnTheScreen();
 });
 
-it('keeps a dismissed banner away until a redraw', async () => {
+it('keeps a dismissed banner hidden until a redraw', async () => {
   const { drawNames } = await openMemberApp('denied');
   await act(drawNames);
   await tapButton('Dismiss announcement');

@@ -10,32 +10,33 @@ function setUpClient(respond: () => Promise<Response>) {
   const services = createTestServices({
     server: { baseUrl: 'http://server.invalid', fetch, openWebSocket: jest.fn() },
   });
-  const send = () => sendRequest(services, (client) => client.GET('/health'), { secret: 'abc' });
-  return { fetch, send, controls: services.controls };
+  const requestHealth = () =>
+    sendRequest(services, (client) => client.GET('/health'), { secret: 'abc' });
+  return { fetch, requestHealth, controls: services.controls };
 }
 
 const respondWithHealth = async () => new Response('{"status":"ok"}');
 
 it('sends the secret as a bearer token and returns the body', async () => {
-  const { fetch, send } = setUpClient(respondWithHealth);
+  const { fetch, requestHealth } = setUpClient(respondWithHealth);
 
-  expect(await send()).toEqual({ status: 'ok' });
+  expect(await requestHealth()).toEqual({ status: 'ok' });
   expect(fetch.mock.calls[0]?.[0].headers.get('Authorization')).toBe('Bearer abc');
 });
 
 it('sends nothing offline', async () => {
-  const { fetch, send, controls } = setUpClient(respondWithHealth);
+  const { fetch, requestHealth, controls } = setUpClient(respondWithHealth);
   controls.setOnline(false);
 
-  await expect(send()).rejects.toMatchObject({ code: 'offline' });
+  await expect(requestHealth()).rejects.toMatchObject({ code: 'offline' });
   expect(fetch).not.toHaveBeenCalled();
 });
 
 it('succeeds on a retry', async () => {
-  const { fetch, send } = setUpClient(respondWithHealth);
+  const { fetch, requestHealth } = setUpClient(respondWithHealth);
   fetch.mockResolvedValueOnce(new Response('', { status: 502 }));
 
-  expect(await runUntilSettled(send())).toEqual({ status: 'ok' });
+  expect(await runUntilSettled(requestHealth())).toEqual({ status: 'ok' });
 });
 
 it.each([
@@ -43,16 +44,18 @@ it.each([
   ['a network error', () => Promise.reject(new TypeError('Network request failed'))],
   ['a timeout', () => new Promise<never>(() => {})],
 ])('retries %s twice and then rejects', async (_title, respond) => {
-  const { fetch, send } = setUpClient(respond);
+  const { fetch, requestHealth } = setUpClient(respond);
 
-  await expect(runUntilSettled(send())).rejects.toMatchObject({ code: 'server_unavailable' });
+  await expect(runUntilSettled(requestHealth())).rejects.toMatchObject({
+    code: 'server_unavailable',
+  });
   expect(fetch).toHaveBeenCalledTimes(3);
 });
 
 it('aborts a request after 10 s and backs off before the retry', async () => {
-  const { fetch, send } = setUpClient(respondWithHealth);
+  const { fetch, requestHealth } = setUpClient(respondWithHealth);
   fetch.mockReturnValueOnce(new Promise(() => {}));
-  const result = send();
+  const result = requestHealth();
 
   await advanceTimers(9900);
   expect(fetch.mock.calls[0]?.[0].signal.aborted).toBe(false);
@@ -69,8 +72,10 @@ it.each([
   ['payload_too_large', 'photo', 'invalid_photo'],
   ['route_not_found', null, 'server_unavailable'],
 ] as const)('maps %s on field %s to %s without a retry', async (serverCode, field, code) => {
-  const { fetch, send } = setUpClient(async () => new RequestError(serverCode, field).toResponse());
+  const { fetch, requestHealth } = setUpClient(async () =>
+    new RequestError(serverCode, field).toResponse(),
+  );
 
-  await expect(send()).rejects.toMatchObject({ code });
+  await expect(requestHealth()).rejects.toMatchObject({ code });
   expect(fetch).toHaveBeenCalledTimes(1);
 });

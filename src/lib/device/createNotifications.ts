@@ -62,7 +62,7 @@ export function createNotifications(): Notifications {
     },
 
     async replaceSchedule(notifications) {
-      // An unchanged schedule is left alone: a suspension midway would leave it half canceled.
+      // An unchanged schedule is skipped: a suspension midway would leave it partly canceled.
       const schedule = JSON.stringify(notifications);
       if (schedule === registeredSchedule) return;
       registeredSchedule = null;

@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { formatCount } from './text';
 import type { CalendarDate } from './types';
 
-/** The latest exchange date whose week of grace still fits into a group's 90 days. */
+/** A group's maximum lifetime of 90 days, minus the 7 days of retention after the exchange. */
 const MAX_DAYS_UNTIL_CHRISTMAS_EVE = 83;
 const DEFAULT_DAYS_UNTIL_EXCHANGE = 30;
 

@@ -32,7 +32,7 @@ export function sortByExchangeDate(groups: readonly Group[], now: Date): Group[]
   );
 }
 
-/** Maps each participant id to the names that the participant is kept apart from. */
+/** Maps each participant id to the names that share an exclusion with that participant. */
 export function mapExcludedNames(group: Group): Map<string, string[]> {
   const namesById = new Map(group.participants.map(({ id, name }) => [id, name]));
   const excludedNamesById = new Map(group.participants.map(({ id }) => [id, [] as string[]]));

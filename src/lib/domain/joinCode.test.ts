@@ -38,7 +38,7 @@ describe('getJoinCodeError', () => {
   });
 });
 
-it('generates no look-alike character for any random value', () => {
+it('generates no ambiguous character for any random value', () => {
   let counter = 0;
   const codes = Array.from({ length: 6 }, () => generateJoinCode((max) => counter++ % max));
   expect(codes.join('')).toMatch(/^[2-9A-HJKMNP-Z]{36}$/);

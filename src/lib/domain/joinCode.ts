@@ -1,4 +1,4 @@
-/** Letters and digits without the look-alikes 0, O, 1, I and L. */
+/** Letters and digits without the ambiguous 0, O, 1, I and L. */
 const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export const JOIN_CODE_LENGTH = 6;

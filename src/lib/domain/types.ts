@@ -65,7 +65,7 @@ export interface NamedEntry {
   name: string;
 }
 
-/** This phone's standing in a group. Only `active` grants access to participants. */
+/** This phone's membership status in a group. Only `active` grants access to participants. */
 export type MembershipStatus = 'active' | 'requestPending' | 'requestDeclined' | 'released';
 
 export interface Viewer {

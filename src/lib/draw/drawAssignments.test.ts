@@ -101,8 +101,10 @@ describe('input', () => {
 
   it('reports the tightest of two conflicts', () => {
     const { participantIds, exclusions } = createHouseholdConstraints([5, 1, 1, 1]);
-    const isolating = participantIds.slice(0, 7).map((aId) => ({ aId, bId: '7' }));
-    expect(drawWithSeed({ participantIds, exclusions: [...exclusions, ...isolating] })).toEqual({
+    const isolatingExclusions = participantIds.slice(0, 7).map((aId) => ({ aId, bId: '7' }));
+    expect(
+      drawWithSeed({ participantIds, exclusions: [...exclusions, ...isolatingExclusions] }),
+    ).toEqual({
       status: 'impossible',
       mostConstrainedParticipantId: '7',
       conflictingGiverIds: ['7'],

@@ -203,7 +203,7 @@ describe.each(['single', 'multi'] as const)('in %s mode', (mode) => {
     });
   });
 
-  it('ties seen to one draw', async () => {
+  it('scopes seen to one drawId', async () => {
     const { groups, groupId, getId, getGroup } = await setUpGroup();
     await groups.drawNames(groupId, FIRST_DRAW);
     const { drawId } = await groups.getMatch(groupId, getId('Ana'));

@@ -8,9 +8,9 @@ import { registerPushTokens, requestReminderPermission } from './requestPermissi
 import { scheduleReminders } from './scheduleReminders';
 
 interface NotificationSync {
-  /** Brings reminders, draw announcements and the background task in step with stored groups. */
+  /** Synchronizes reminders, draw announcements and the background task with stored groups. */
   syncNotifications(): Promise<void>;
-  /** Shows the permission prompt if a new group or claim calls for it. Foreground only. */
+  /** Shows the permission prompt if a new group or claim requires it. Foreground only. */
   requestPermissions(): Promise<void>;
 }
 

@@ -26,7 +26,7 @@ function toNotification({ fireAt, groups }: Reminder): ScheduledNotification {
   };
 }
 
-/** Replaces the pending reminders with those that `groups` and the settings call for. */
+/** Replaces the pending reminders with the schedule for `groups` and the settings. */
 export async function scheduleReminders(
   { database, clock, notifications }: Services,
   groups: readonly Group[],

@@ -100,7 +100,7 @@ it('deletes a file that a crash left without a row', async () => {
   expect(await photoStore.listFileNames()).toEqual(expectedFileNames);
 });
 
-it('keeps the previous draw if a redraw fails half-way', async () => {
+it('keeps the previous draw if a redraw fails partway', async () => {
   const { phone, groups, groupId, anaId } = await setUpGroup();
   await groups.drawNames(groupId, FIRST_DRAW);
   const expectedMatch = await groups.getMatch(groupId, anaId);

@@ -223,16 +223,16 @@ export function createLocalRepository(
 
     saveWishList: (groupId, participantId, { items, draft }) =>
       changeGroup(groupId, async (connection, group) => {
-        const stored = await selectWishList(connection, group, participantId);
+        const storedWishList = await selectWishList(connection, group, participantId);
         const newItems = parseChangedWishItems(
           items,
-          stored.items,
+          storedWishList.items,
           group.exchangeDate,
           clock.getNow(),
         );
         await connection.runQuery(
           'UPDATE participants SET wish_items = ?, wish_draft = ? WHERE id = ?',
-          [JSON.stringify(newItems ?? stored.items), draft, participantId],
+          [JSON.stringify(newItems ?? storedWishList.items), draft, participantId],
         );
       }),
   };

@@ -88,7 +88,7 @@ it.each([
   expect(await readSyncedGroup(organizer, groupId)).toEqual(expectedGroup);
 });
 
-it('removes every trace of a group on group_not_found', async () => {
+it('deletes all local data of a group on group_not_found', async () => {
   const { organizer, groupId, ids, claimName } = await createMultiModeGroup();
   const ben = await claimName('Ben');
   const { controls, photoStore } = ben.services;

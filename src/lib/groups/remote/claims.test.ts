@@ -113,7 +113,7 @@ describe('releaseName', () => {
     });
   });
 
-  it('hands the wishes and photo to the next phone for newPhone', async () => {
+  it('transfers the wishes and photo to the next phone for newPhone', async () => {
     const { organizer, claimName, drawNames, groupId, ids } = await setUpMember();
     await drawNames();
 

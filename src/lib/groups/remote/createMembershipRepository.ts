@@ -39,7 +39,7 @@ export function createMembershipRepository(
     );
   }
 
-  /** Gives up what this phone holds on the server: its claim before the draw, or its request. */
+  /** Releases this phone's claim, before the draw, or withdraws its join request. */
   async function releaseMembership(id: string): Promise<void> {
     const { status, snapshot, joinRequestIds } = await getMembership(context, id);
     if (snapshot?.viewer.isOrganizer) {

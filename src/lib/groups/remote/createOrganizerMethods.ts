@@ -135,7 +135,7 @@ export function createOrganizerMethods(
     },
 
     async addExclusions(id, pairs) {
-      // The cache may be behind a queued removal, so only the server skips existing pairs.
+      // The cache may not reflect a queued removal yet, so only the server skips existing pairs.
       const newPairs = selectNewExclusions(
         { ...(await getCachedGroup(id)), exclusions: [] },
         pairs,

@@ -34,8 +34,8 @@ export interface SyncEngine {
 }
 
 interface GroupTasks {
-  refetch(): Promise<void>;
-  deliver(): Promise<void>;
+  refetchCache(): Promise<void>;
+  deliverEdits(): Promise<void>;
   enqueueChange: ReturnType<typeof createTaskQueue>;
 }
 
@@ -47,15 +47,18 @@ export function createSyncEngine(context: RemoteContext): SyncEngine {
   function getTasks(groupId: string): GroupTasks {
     let tasks = tasksByGroupId.get(groupId);
     if (!tasks) {
-      const refetch = createCoalescedTask(() => refetchGroup(context, groupId));
-      const deliver = createCoalescedTask(() => deliverOutbox(context, groupId, refetch));
-      tasks = { refetch, deliver, enqueueChange: createTaskQueue() };
+      const refetchCache = createCoalescedTask(() => refetchGroup(context, groupId));
+      const deliverEdits = createCoalescedTask(() => deliverOutbox(context, groupId, refetchCache));
+      tasks = { refetchCache, deliverEdits, enqueueChange: createTaskQueue() };
       tasksByGroupId.set(groupId, tasks);
     }
     return tasks;
   }
 
-  async function runTask(groupId: string, taskName: 'refetch' | 'deliver'): Promise<boolean> {
+  async function runTask(
+    groupId: string,
+    taskName: 'refetchCache' | 'deliverEdits',
+  ): Promise<boolean> {
     try {
       await getTasks(groupId)[taskName]();
       return true;
@@ -66,7 +69,7 @@ export function createSyncEngine(context: RemoteContext): SyncEngine {
   }
 
   async function syncGroup(groupId: string): Promise<boolean> {
-    return (await runTask(groupId, 'refetch')) && runTask(groupId, 'deliver');
+    return (await runTask(groupId, 'refetchCache')) && runTask(groupId, 'deliverEdits');
   }
 
   async function sendOrSync<Data>(groupId: string, call: ApiCall<Data>): Promise<Data> {
@@ -93,7 +96,7 @@ export function createSyncEngine(context: RemoteContext): SyncEngine {
       await Promise.all(memberships.map(({ groupId }) => syncGroup(groupId)));
     },
 
-    deliverEdits: (groupId) => runTask(groupId, 'deliver'),
+    deliverEdits: (groupId) => runTask(groupId, 'deliverEdits'),
 
     prepareRegistration: (groupId) =>
       getTasks(groupId).enqueueChange(async () => {
@@ -114,7 +117,7 @@ export function createSyncEngine(context: RemoteContext): SyncEngine {
           status: 'active',
           snapshot,
         });
-        if (!isStored) await runTask(groupId, 'refetch');
+        if (!isStored) await runTask(groupId, 'refetchCache');
         return snapshot;
       }),
   };

@@ -138,9 +138,9 @@ it.each([
 
 it('reports why wishes were refused, and keeps their text', async () => {
   const { ben, server, groupId, saveWishes, getWishList } = await setUpMember();
-  ben.intercept(/PUT/, (_request, forward) => {
+  ben.intercept(/PUT/, (_request, forwardRequest) => {
     server.groups.get(groupId)!.details.exchangeDate = '2020-12-24';
-    return forward();
+    return forwardRequest();
   });
 
   await saveWishes('Socks');
@@ -152,7 +152,7 @@ it('reports why wishes were refused, and keeps their text', async () => {
   });
 });
 
-it('reports a refused photo, and delivers the edits behind it', async () => {
+it('reports a refused photo, and delivers the subsequent edits', async () => {
   const { ben, storedBen, photoStore, saveWishes, setPhoto, getBen } = await setUpMember();
 
   await setPhoto(NOT_A_JPEG);

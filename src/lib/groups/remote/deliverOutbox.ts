@@ -110,7 +110,7 @@ const SENDERS: Record<OutboxEntry['kind'], SendEdit> = {
   pushToken: sendPushToken,
 };
 
-/** Returns false if the server refused the entry for good. */
+/** Returns false if the server refused the entry permanently. */
 async function deliverEntry(context: RemoteContext, entry: OutboxEntry): Promise<boolean> {
   try {
     const updateCache = await SENDERS[entry.kind](context, entry);

@@ -76,7 +76,7 @@ it('reveals the cached match offline after a restart', async () => {
   expect(await getMatch(ben.restartApp())).toEqual(expectedMatch);
 });
 
-it('reveals the cached match after one attempt if the server does not answer', async () => {
+it('reveals the cached match after one attempt if the server does not respond', async () => {
   const { ben, getMatch } = await setUpDrawnGroup();
   const expectedMatch = await getMatch();
   const interceptor = jest.fn(() => new Promise<never>(() => {}));

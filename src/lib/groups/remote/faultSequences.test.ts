@@ -10,11 +10,11 @@ import {
 } from '../../../../test/groups/multiMode';
 
 const NETWORKS = {
-  healthy: (_request, forward) => forward(),
+  healthy: (_request, forwardRequest) => forwardRequest(),
   failing: failRequest,
   lossy: dropResponse,
-  slow: async (_request, forward) => {
-    const response = await forward();
+  slow: async (_request, forwardRequest) => {
+    const response = await forwardRequest();
     await new Promise((resolve) => setTimeout(resolve, 700));
     return response;
   },
@@ -48,7 +48,7 @@ it('converges without a manual sync after any sequence of edits and network faul
     const items: string[] = [];
     let hasPhoto = false;
     let network: Interceptor = NETWORKS.healthy;
-    ben.intercept(/./, (request, forward) => network(request, forward));
+    ben.intercept(/./, (request, forwardRequest) => network(request, forwardRequest));
     const stopUpdates = ben.sync.startLiveUpdates();
     const actions: Record<(typeof STEP_NAMES)[number], (index: number) => unknown> = {
       addWish(index) {

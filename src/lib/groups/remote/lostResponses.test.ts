@@ -157,9 +157,9 @@ it('keeps the first draw if repeated after a lost response', async () => {
 
 it('removes a group whose delete is repeated after a lost response', async () => {
   const { organizer, groupId } = await createMultiModeGroup();
-  const removeRule = organizer.intercept(/DELETE/, (request, forward) => {
+  const removeRule = organizer.intercept(/DELETE/, (request, forwardRequest) => {
     removeRule();
-    return dropResponse(request, forward);
+    return dropResponse(request, forwardRequest);
   });
 
   await runUntilSettled(organizer.groups.deleteGroup(groupId));

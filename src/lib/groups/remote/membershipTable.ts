@@ -98,28 +98,28 @@ export async function updateMembership(
   membership: Membership,
   patch: Partial<Omit<Membership, 'groupId' | 'requestedAt'>>,
 ): Promise<void> {
-  const updated = { ...membership, ...patch };
+  const updatedMembership = { ...membership, ...patch };
   await connection.runQuery(
     `UPDATE memberships SET status = ?, revision = ?, delete_at = coalesce(?, delete_at),
       join_request_ids = ?, last_participant_id = ?, is_redrawn = ?, assignment = ?,
       wish_items = ?, wish_draft = ?
     WHERE group_id = ?`,
     [
-      updated.status,
-      updated.revision,
+      updatedMembership.status,
+      updatedMembership.revision,
       patch.snapshot ? getLatestExpiry(patch.snapshot.createdAt) : null,
-      JSON.stringify(updated.joinRequestIds),
-      updated.lastParticipantId,
-      Number(updated.isRedrawn),
-      updated.assignment && JSON.stringify(updated.assignment),
-      JSON.stringify(updated.wishItems),
-      updated.wishDraft,
-      updated.groupId,
+      JSON.stringify(updatedMembership.joinRequestIds),
+      updatedMembership.lastParticipantId,
+      Number(updatedMembership.isRedrawn),
+      updatedMembership.assignment && JSON.stringify(updatedMembership.assignment),
+      JSON.stringify(updatedMembership.wishItems),
+      updatedMembership.wishDraft,
+      updatedMembership.groupId,
     ],
   );
   if (!patch.snapshot) return;
   await connection.runQuery('REPLACE INTO group_snapshots (group_id, snapshot) VALUES (?, ?)', [
-    updated.groupId,
+    updatedMembership.groupId,
     JSON.stringify(patch.snapshot),
   ]);
 }

@@ -13,7 +13,7 @@ export async function createPhotoResolver(
   { credentials, server }: RemoteContext,
   groupId: string,
 ): Promise<(photoId: string | null) => PhotoSource | null> {
-  // An unreadable keychain costs the photos, not the list of groups.
+  // If the keychain is unreadable, photos fail to load but the group is still listed.
   const secret = await credentials.getSecret(groupId).catch(() => null);
   return (photoId) =>
     photoId === null || secret === null

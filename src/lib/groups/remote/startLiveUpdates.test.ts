@@ -64,7 +64,7 @@ it('delivers queued edits when connectivity returns', async () => {
   expect(getStoredParticipant(member, 'Ben').wishItems).toEqual(['Socks']);
 });
 
-it('retries a failed delivery by itself', async () => {
+it('retries a failed delivery automatically', async () => {
   const member = await setUpLiveMember();
   const removeRule = member.ben.intercept(/PUT/, failRequest);
   await member.saveWish();
@@ -76,7 +76,7 @@ it('retries a failed delivery by itself', async () => {
   expect(getStoredParticipant(member, 'Ben').wishItems).toEqual(['Socks']);
 });
 
-it('learns of a release, and then stops connecting', async () => {
+it('detects a release, and then stops connecting', async () => {
   const { organizer, groupId, ids, getGroup } = await setUpLiveMember();
 
   await organizer.memberships.releaseName(groupId, ids.Ben, 'newPhone');
