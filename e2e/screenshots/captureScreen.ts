@@ -61,7 +61,7 @@ function enlargeText(page: Page) {
       '12px': 2,
     };
     const elements = document.querySelectorAll<HTMLElement>('[style*=Sora]');
-    const animations = [...elements].flatMap((element) => {
+    const animations = Array.from(elements).flatMap((element) => {
       const { fontSize, lineHeight } = element.style;
       const factor = factorsByFontSize[fontSize];
       // An avatar's initial does not scale. It alone has a letter spacing of 0.

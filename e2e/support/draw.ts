@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { openSeededGroup, seedGroup, SIX_NAMES } from './groups';
+import { openSeededGroup, SIX_NAMES } from './groups';
 import { tapButton, tapSheetButton } from './phone';
 
 const FIRST_NAMES = [

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { claimName, openSeededGroup, seedGroup } from './groups';
+import { claimName, openSeededGroup } from './groups';
 import {
   getButton,
   getField,

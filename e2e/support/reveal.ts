@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { GroupSeed } from '../../dev/seedGroup';
-import { openSeededGroup, seedGroup } from './groups';
+import { openSeededGroup } from './groups';
 import { getButton, tapButton, tapSheetButton } from './phone';
 
 /** Longer than the 1.5 s that open a gift. */
