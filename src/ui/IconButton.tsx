@@ -31,8 +31,8 @@ export function IconButton({
     <PressableScale
       aria-label={label}
       onPress={onPress}
-      containerClassName="h-11 w-11"
-      className={`items-center justify-center rounded-pill ${className}`}
+      containerClassName="w-11"
+      className={`h-11 items-center justify-center rounded-pill ${className}`}
     >
       <Icon name={icon} color={color} />
     </PressableScale>

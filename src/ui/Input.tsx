@@ -1,5 +1,5 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { MAX_FONT_SCALE, Text } from './Text';
 import { usePalette } from './theme';
@@ -23,8 +23,11 @@ export function BareInput({ style, ...props }: TextInputProps): ReactElement {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+    <Text role="alert" variant="secondary" color="danger">
       {message}
     </Text>
   );

@@ -9,6 +9,11 @@ interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style' 
   onPress(): void;
   /** Classes of the touch target, for its size and position in the parent. */
   containerClassName?: string;
+  /**
+   * Stretches the surface to the target's height. The target needs a fixed or flexed width:
+   * without one, Yoga grows the surface to the height of the whole screen.
+   */
+  shouldFillContainer?: boolean;
   /** Classes of the visible surface. */
   className?: string;
   style?: StyleProp<ViewStyle>;
@@ -20,7 +25,8 @@ interface PressableScaleProps extends Omit<PressableProps, 'children' | 'style' 
 export function PressableScale({
   onPress,
   containerClassName,
-  className = '',
+  shouldFillContainer = false,
+  className,
   style,
   playHaptic = playTapHaptic,
   children,
@@ -28,9 +34,9 @@ export function PressableScale({
 }: PressableScaleProps): ReactElement {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({
-    flexGrow: 1,
     transform: [{ scale: scale.get() }],
   }));
+  const fillStyle = shouldFillContainer ? { flexGrow: 1 } : null;
   return (
     <Pressable
       role="button"
@@ -43,8 +49,8 @@ export function PressableScale({
       }}
       {...props}
     >
-      <Animated.View style={animatedStyle}>
-        <View className={`grow ${className}`} style={style}>
+      <Animated.View style={[fillStyle, animatedStyle]}>
+        <View className={className} style={[fillStyle, style]}>
           {children}
         </View>
       </Animated.View>

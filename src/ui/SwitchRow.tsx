@@ -24,7 +24,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: accent, false: borderStrong }}

@@ -24,12 +24,15 @@ export function Text({
   variant = 'body',
   color = 'text',
   style,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      // Unlike View, React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[TEXT_STYLES[variant], { color: palette[color] }, style]}
       {...props}
     />

@@ -51,6 +51,7 @@ export function ModeFields({ form, organizerNameRef }: ModeFieldsProps): ReactEl
                 role="radio"
                 aria-checked={isSelected}
                 containerClassName="flex-1"
+                shouldFillContainer
                 className={`gap-0.5 rounded-card border-[1.5px] p-3.5 ${colorClassName}`}
                 playHaptic={playSelectionHaptic}
                 onPress={() => setValues({ mode })}

@@ -110,7 +110,7 @@ export function ClaimList({ preview, onRefresh }: ClaimListProps): ReactElement 
               leading={<Avatar name={item.name} />}
               trailing={
                 item.id === pendingId ? (
-                  <ActivityIndicator aria-label="Joining" color={palette.accent} />
+                  <ActivityIndicator accessibilityLabel="Joining" color={palette.accent} />
                 ) : undefined
               }
               disabled={pendingId !== null}

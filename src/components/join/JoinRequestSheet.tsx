@@ -1,4 +1,5 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { useRepositories } from '@/hooks/useServices';
@@ -9,6 +10,7 @@ import { countCharacters } from '@/lib/domain/text';
 import type { GroupPreview } from '@/lib/domain/types';
 import { Button } from '@/ui/Button';
 import { Input } from '@/ui/Input';
+import { SHEET_DURATION_MS } from '@/ui/motion';
 import { Sheet } from '@/ui/Sheet';
 
 interface JoinRequestSheetProps {
@@ -33,6 +35,14 @@ export function JoinRequestSheet({
     setError(getErrorMessage(requestError)),
   );
 
+  // `autoFocus` opens no keyboard on Android, where a modal takes focus only after it is shown.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), SHEET_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible]);
+
   async function sendRequest(): Promise<void> {
     const result = validateField(participantNameSchema, name);
     if (result.error !== null) return setError(result.error);
@@ -53,7 +63,7 @@ export function JoinRequestSheet({
     >
       <Input
         label="Your name"
-        autoFocus
+        ref={inputRef}
         autoCapitalize="words"
         autoComplete="given-name"
         returnKeyType="send"

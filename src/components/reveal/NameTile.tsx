@@ -34,6 +34,7 @@ export const NameTile = memo(function NameTile({
       aria-label={`${name}, ${seen ? 'seen' : 'not seen yet'}`}
       onPress={() => onPress(participant)}
       containerClassName={columnCount === 2 ? 'w-1/2 p-1.5' : 'py-1.5'}
+      shouldFillContainer
       className={`${CARD_CLASS_NAME} items-center justify-between gap-2 px-2.5 py-4`}
       style={shadow}
     >

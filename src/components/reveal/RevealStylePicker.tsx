@@ -71,8 +71,8 @@ export function RevealStylePicker({ label, value, onChange }: RevealStylePickerP
             aria-checked={styleId === value}
             playHaptic={playSelectionHaptic}
             onPress={() => onChange(styleId)}
-            containerClassName="h-[72px] flex-1"
-            className={`rounded-card border-2 p-0.5 ${styleId === value ? 'border-accent' : 'border-transparent'}`}
+            containerClassName="flex-1"
+            className={`h-[72px] rounded-card border-2 p-0.5 ${styleId === value ? 'border-accent' : 'border-transparent'}`}
           >
             <View className="flex-1 items-center justify-center overflow-hidden rounded-small border border-border">
               <Scenery styleId={styleId} variant="screen" />
