@@ -5,7 +5,7 @@ import { queryKeys } from './queryKeys';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useRepositories } from './useServices';
 
-/** Keeps the queries in step with storage, and storage with the server and the clock. */
+/** Synchronizes the queries with storage, and storage with the server and the clock. */
 export function useGroupSync(): void {
   const { groups, sync, subscribeToChanges } = useRepositories();
   const queryClient = useQueryClient();
@@ -13,8 +13,11 @@ export function useGroupSync(): void {
   useEffect(
     () =>
       subscribeToChanges((groupId) => {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.group(groupId) });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.groupList() });
+        for (const queryKey of [queryKeys.group(groupId), queryKeys.groupList()]) {
+          // Invalidation alone would keep a first read that started before the change.
+          void queryClient.cancelQueries({ queryKey });
+          void queryClient.invalidateQueries({ queryKey });
+        }
       }),
     [subscribeToChanges, queryClient],
   );

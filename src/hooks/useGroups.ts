@@ -21,8 +21,10 @@ export function useGroup(groupId: string): UseQueryResult<Group | null> {
   return useQuery({
     queryKey: queryKeys.group(groupId),
     queryFn: () => groups.getGroup(groupId),
-    placeholderData: () =>
-      queryClient.getQueryData<Group[]>(queryKeys.groupList())?.find(({ id }) => id === groupId),
+    initialData() {
+      const list = queryClient.getQueryState<Group[]>(queryKeys.groupList());
+      return list?.isInvalidated ? undefined : list?.data?.find(({ id }) => id === groupId);
+    },
     staleTime: Infinity,
   });
 }

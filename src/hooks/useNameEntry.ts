@@ -5,10 +5,14 @@ import { countExcessParticipants, LINE_BREAK, parseNameList } from '@/lib/domain
 import { indexNames, validateParticipantName } from '@/lib/domain/schemas';
 import type { Group } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
+import { MIN_SEARCHABLE_COUNT } from '@/ui/SearchInput';
+import { showToast } from '@/ui/toast';
 
 import { useRepositories } from './useServices';
 
-interface NameEntry {
+export interface NameEntry {
+  /** Whether a name was typed in while the list was too short to have a search field. */
+  hasAddedToShortList: boolean;
   text: string;
   error: string | null;
   changeText(text: string): void;
@@ -21,12 +25,17 @@ export function useNameEntry(group: Group): NameEntry {
   const { groups } = useRepositories();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
+  const [hasAddedToShortList, setHasAddedToShortList] = useState(false);
 
   async function addName(name: string): Promise<void> {
     // The field is cleared at once, so that the next name can be typed while this one is saved.
     setText('');
+    const isListShort = group.participants.length < MIN_SEARCHABLE_COUNT;
+    if (isListShort) setHasAddedToShortList(true);
     try {
       await groups.addParticipants(group.id, [name]);
+      // The entry is above a long list, where the new row is out of sight.
+      if (!isListShort && !hasAddedToShortList) showToast({ message: `${name} was added` });
     } catch (saveError) {
       setText((nextText) => (nextText === '' ? name : `${name}, ${nextText}`));
       setError(getErrorMessage(saveError));
@@ -51,6 +60,7 @@ export function useNameEntry(group: Group): NameEntry {
   }
 
   return {
+    hasAddedToShortList,
     text,
     error,
     changeText(newText) {

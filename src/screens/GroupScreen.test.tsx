@@ -48,6 +48,12 @@ describe('the name entry', () => {
     expect(screen.getByLabelText('Add a name')).toHaveDisplayValue('Zoe');
   });
 
+  it('confirms a name that is added out of sight in a long list', async () => {
+    await openSeededGroup({ names: Array.from({ length: 30 }, (_, index) => `Person ${index}`) });
+    await submitName('Zoe');
+    expect(await screen.findByText('Zoe was added')).toBeOnTheScreen();
+  });
+
   it('is absent after the draw', async () => {
     await openSeededGroup({ isDrawn: true });
     await screen.findByText('Names are drawn');

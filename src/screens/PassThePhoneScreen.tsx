@@ -55,7 +55,7 @@ function PassThePhone({ group }: { group: Group }): ReactElement {
         data={filterByName(participants, query)}
         keyExtractor={({ id }) => id}
         numColumns={columnCount}
-        initialNumToRender={5}
+        initialNumToRender={4}
         columnWrapperStyle={columnCount === 2 ? ROW_STYLE : undefined}
         renderItem={({ item }) => (
           <NameTile

@@ -10,6 +10,7 @@ import { Footnote } from '@/ui/Notice';
 import { ScreenList } from '@/ui/Screen';
 import { MIN_SEARCHABLE_COUNT, SearchInput } from '@/ui/SearchInput';
 import { Section } from '@/ui/Section';
+import { useIsAfterFirstRender } from '@/ui/useIsAfterFirstRender';
 
 import { DrawStatus } from './DrawStatus';
 import { createExclusionItems } from './exclusionItems';
@@ -27,6 +28,7 @@ export function ExclusionList({ group, isEditable }: ExclusionListProps): ReactE
   const { participants, exclusions } = group;
   const removeExclusions = useRemoveExclusions(group.id);
   const onRemove = isEditable ? removeExclusions : null;
+  const isSwipeable = useIsAfterFirstRender();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
@@ -55,6 +57,7 @@ export function ExclusionList({ group, isEditable }: ExclusionListProps): ReactE
           <ExclusionRow
             item={item}
             isExpanded={item.key === expandedKey}
+            isSwipeable={isSwipeable}
             onToggle={toggleHousehold}
             onRemove={onRemove}
           />

@@ -35,6 +35,7 @@ function PairAvatars({ members }: { members: readonly Participant[] }): ReactEle
 interface ExclusionRowProps {
   item: ExclusionItem;
   isExpanded: boolean;
+  isSwipeable: boolean;
   onToggle(key: string): void;
   /** Null if the viewer cannot edit exclusions. */
   onRemove: RemoveExclusions | null;
@@ -43,6 +44,7 @@ interface ExclusionRowProps {
 export const ExclusionRow = memo(function ExclusionRow({
   item: { kind, key, members, exclusions },
   isExpanded,
+  isSwipeable,
   onToggle,
   onRemove,
 }: ExclusionRowProps): ReactElement {
@@ -100,5 +102,9 @@ export const ExclusionRow = memo(function ExclusionRow({
         )}
       </View>
     );
-  return removeItem ? <SwipeToRemove onRemove={removeItem}>{row}</SwipeToRemove> : row;
+  return removeItem && isSwipeable ? (
+    <SwipeToRemove onRemove={removeItem}>{row}</SwipeToRemove>
+  ) : (
+    row
+  );
 });

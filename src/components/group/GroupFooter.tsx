@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { DrawAction } from '@/components/draw/DrawAction';
+import { useReviewPrompt } from '@/hooks/useReviewPrompt';
 import { findParticipant } from '@/lib/domain/groupSummary';
 import type { Group } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
@@ -11,6 +12,7 @@ export const GroupFooter = memo(function GroupFooter({ group }: { group: Group }
   const navigation = useAppNavigation();
   const groupId = group.id;
   const ownParticipant = findParticipant(group, group.viewer.participantId);
+  useReviewPrompt(ownParticipant?.seen === true);
 
   if (group.status === 'setup' && group.viewer.isOrganizer) return <DrawAction group={group} />;
   if (group.mode === 'single') {

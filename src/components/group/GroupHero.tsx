@@ -41,7 +41,7 @@ export const GroupHero = memo(function GroupHero({
       className="-mx-5 -mt-2 flex-row items-end gap-1 overflow-hidden rounded-b-sheet pb-6 pl-5 pr-3"
       style={{ paddingTop: top + BAR_HEIGHT + 16 }}
     >
-      <Scenery styleId={revealStyle} variant="banner" isAnimated={isFocused} />
+      <Scenery styleId={revealStyle} variant="banner" isAnimated isPaused={!isFocused} />
       <View className="flex-1 gap-3">
         <Text
           role="heading"

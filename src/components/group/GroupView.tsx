@@ -3,16 +3,13 @@ import { type FlatList, View } from 'react-native';
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNameEntry } from '@/hooks/useNameEntry';
-import { useReviewPrompt } from '@/hooks/useReviewPrompt';
-import { canEditParticipants, findParticipant, mapExcludedNames } from '@/lib/domain/groupSummary';
+import { canEditParticipants, mapExcludedNames } from '@/lib/domain/groupSummary';
 import { filterByName, formatNameList } from '@/lib/domain/text';
 import type { Group, Participant } from '@/lib/domain/types';
 import { Button } from '@/ui/Button';
-import { CardSegment } from '@/ui/Card';
+import { Card, CardSegment } from '@/ui/Card';
 import { EmptyState, IconIllustration } from '@/ui/EmptyState';
-import { EntryRow } from '@/ui/EntryRow';
 import { IconButton } from '@/ui/IconButton';
-import { IconCircle } from '@/ui/IconCircle';
 import { Footnote } from '@/ui/Notice';
 import { Screen, ScreenList } from '@/ui/Screen';
 import { MIN_SEARCHABLE_COUNT, SearchInput } from '@/ui/SearchInput';
@@ -22,11 +19,14 @@ import { DeletionNote } from './DeletionNote';
 import { GroupFooter } from './GroupFooter';
 import { GroupHero, HeroBar } from './GroupHero';
 import { GroupOverview } from './GroupOverview';
+import { NameEntryRow } from './NameEntryRow';
 import { ParticipantRow, type ParticipantStatus } from './ParticipantRow';
 import { useGroupMenu } from './useGroupMenu';
 import { useHeroPosition } from './useHeroPosition';
 
 const MAX_EXCLUDED_NAME_COUNT = 3;
+/** As many rows as fit below the hero. A list above the name entry is rendered whole. */
+const INITIAL_ROW_COUNT = 6;
 
 function getParticipantStatus(group: Group, participant: Participant): ParticipantStatus | null {
   if (group.mode === 'multi' && !participant.isClaimed) return 'notJoined';
@@ -51,10 +51,12 @@ export function GroupView({ group }: { group: Group }): ReactElement {
   const canAddNames = canEditParticipants(group);
   const hasTypedName = canAddNames && nameEntry.text.trim() !== '';
   useDiscardGuard(hasTypedName);
-  useReviewPrompt(findParticipant(group, viewer.participantId)?.seen === true);
 
   const excludedNamesById = useMemo(() => mapExcludedNames(group), [group]);
   const isSearchable = participants.length >= MIN_SEARCHABLE_COUNT;
+  // Below a long list the entry would be far away, but it never moves under someone who is typing.
+  const isEntryOnTop = isSearchable && !nameEntry.hasAddedToShortList;
+  const isEntryBelow = canAddNames && !isEntryOnTop;
   const visibleParticipants = useMemo(
     () => filterByName(participants, isSearchable ? query : ''),
     [participants, isSearchable, query],
@@ -89,10 +91,11 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         ref={listRef}
         data={visibleParticipants}
         keyExtractor={({ id }) => id}
+        initialNumToRender={isEntryBelow ? MIN_SEARCHABLE_COUNT : INITIAL_ROW_COUNT}
         onScroll={handleScroll}
         onContentSizeChange={(_width, height) => {
           // Each added row pushes the entry field down, towards the keyboard.
-          if (isEntryFocused.current && participants.length > 0)
+          if (isEntryBelow && isEntryFocused.current && participants.length > 0)
             listRef.current?.scrollToOffset({ offset: height });
         }}
         ListHeaderComponent={
@@ -106,6 +109,11 @@ export function GroupView({ group }: { group: Group }): ReactElement {
             />
             <GroupOverview group={group} />
             <Section label={`People · ${participants.length}`} className="pt-1">
+              {canAddNames && isEntryOnTop && (
+                <Card>
+                  <NameEntryRow entry={nameEntry} />
+                </Card>
+              )}
               {isSearchable && <SearchInput value={query} onChangeText={setQuery} />}
             </Section>
           </View>
@@ -119,7 +127,7 @@ export function GroupView({ group }: { group: Group }): ReactElement {
             status={getParticipantStatus(group, item)}
             isEditable={viewer.isOrganizer || item.id === viewer.participantId}
             isFirst={index === 0}
-            isLast={!canAddNames && index === visibleParticipants.length - 1}
+            isLast={!isEntryBelow && index === visibleParticipants.length - 1}
           />
         )}
         ListEmptyComponent={
@@ -131,22 +139,12 @@ export function GroupView({ group }: { group: Group }): ReactElement {
         }
         ListFooterComponent={
           <View className="gap-4">
-            {canAddNames ? (
+            {isEntryBelow ? (
               <CardSegment isFirst={visibleParticipants.length === 0} isLast>
-                <EntryRow
-                  label="Add a name"
-                  placeholder="Add a name, or paste a list"
-                  leading={<IconCircle icon="add" />}
-                  autoFocus={participants.length <= 1}
-                  autoCapitalize="words"
-                  autoCorrect={false}
-                  returnKeyType="next"
-                  value={nameEntry.text}
-                  error={nameEntry.error}
-                  onChangeText={nameEntry.changeText}
-                  onSubmitEditing={nameEntry.submit}
-                  onFocus={() => (isEntryFocused.current = true)}
-                  onBlur={() => (isEntryFocused.current = false)}
+                <NameEntryRow
+                  entry={nameEntry}
+                  shouldAutoFocus={participants.length <= 1}
+                  onFocusChange={(isFocused) => (isEntryFocused.current = isFocused)}
                 />
               </CardSegment>
             ) : (

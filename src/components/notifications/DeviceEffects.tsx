@@ -23,7 +23,7 @@ interface DeviceEffectsProps {
   onOpenGroup(groupId: string): void;
 }
 
-/** Keeps the OS's notifications in step with the groups and settings. Mounted once. */
+/** Keeps the OS's notifications consistent with the groups and settings. Mounted once. */
 export function DeviceEffects({ onOpenGroup }: DeviceEffectsProps): null {
   const services = useServices();
   const store = useDeviceStateStore();

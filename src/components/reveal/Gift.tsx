@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, {
   ClipPath,
@@ -12,6 +12,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import type { RevealStyleId } from '@/lib/domain/types';
+import { useIsAfterFirstRender } from '@/ui/useIsAfterFirstRender';
 
 import { GIFT_SHADING, REVEAL_STYLES, type GiftWrap } from './revealStyles';
 import { createIndexes } from './sampling';
@@ -154,6 +155,14 @@ export function WrappedGift({ wrap, size }: WrapProps & { size: number }): React
   );
 }
 
-export function Gift({ styleId, size }: { styleId: RevealStyleId; size: number }): ReactNode {
+export const Gift = memo(function Gift({
+  styleId,
+  size,
+}: {
+  styleId: RevealStyleId;
+  size: number;
+}): ReactNode {
+  const isDrawn = useIsAfterFirstRender();
+  if (!isDrawn) return <View style={{ width: size, height: size }} />;
   return <WrappedGift wrap={REVEAL_STYLES[styleId].gift} size={size} />;
-}
+});

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
@@ -17,7 +17,7 @@ import {
 import { Baubles, Peppermints, StringLights } from './scenery/OrnamentLayers';
 import { Dust, Particles } from './scenery/ParticleLayers';
 import { Aurora, Moon, ShootingStar, Stripes } from './scenery/SkyLayers';
-import { IsAnimatedContext } from './scenery/Sprite';
+import { IsAnimatedContext, PlayStateContext } from './scenery/Sprite';
 
 type LayerKind = SceneryLayer['kind'];
 
@@ -50,6 +50,8 @@ interface SceneryProps {
   variant: SceneryVariant;
   /** Without animation, and with Reduce Motion, the scenery is a single `Svg`. */
   isAnimated?: boolean;
+  /** Stops the animation where it is, while another screen covers it. */
+  isPaused?: boolean;
 }
 
 /** Fills its parent with a reveal style's gradient and scenery. */
@@ -57,16 +59,21 @@ export const Scenery = memo(function Scenery({
   styleId,
   variant,
   isAnimated = false,
+  isPaused = false,
 }: SceneryProps): ReactNode {
   const style = REVEAL_STYLES[styleId];
   const isMoving = !useReducedMotion() && isAnimated;
-  const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const layout = size && createSceneLayout(variant, size.width, size.height);
-  const layers =
-    layout &&
-    style.scenery[variant].map((layer, index) => (
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  // The layers render in the background, so that they never delay a tap or a transition.
+  const { width, height } = useDeferredValue(size);
+  const playState = useDeferredValue(isPaused ? 'paused' : 'running');
+  const layers = useMemo(() => {
+    if (width === 0) return null;
+    const layout = createSceneLayout(variant, width, height);
+    return REVEAL_STYLES[styleId].scenery[variant].map((layer, index) => (
       <Layer key={`${styleId}${index}`} layer={layer} layout={layout} />
     ));
+  }, [styleId, variant, width, height]);
   return (
     <View
       aria-hidden
@@ -80,11 +87,11 @@ export const Scenery = memo(function Scenery({
         style={StyleSheet.absoluteFill}
       />
       <IsAnimatedContext value={isMoving}>
-        {isMoving || !layout ? (
-          layers
+        {isMoving || !layers ? (
+          <PlayStateContext value={playState}>{layers}</PlayStateContext>
         ) : (
           <View>
-            <Svg width={layout.width} height={layout.height}>
+            <Svg width={width} height={height}>
               {layers}
             </Svg>
           </View>

@@ -37,9 +37,11 @@ export function filterByName<Entry extends { name: string }>(
   return entries.filter((entry) => getSearchKey(entry.name).includes(queryKey));
 }
 
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats `count` with its noun: "1 pair", "3 pairs". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Formats `names` as "Ana, Ben and Chloé", or "Ana, Ben and 4 others" past `maxNameCount`. */

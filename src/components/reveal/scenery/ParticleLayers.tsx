@@ -71,17 +71,18 @@ function createParticleAnimation(
   y: number,
 ): KeyframeAnimation {
   const phase = sampleRange(index, 'phase');
-  const slowness = sampleRange(index, 'speed', [1, 1.7]);
+  const durationFactor = sampleRange(index, 'speed', [1, 1.7]);
   const sway = (index % 2 === 0 ? 22 : -22) * scale;
   const createPose = (translateX: number, translateY: number, degrees: number) =>
     ({ transform: [{ translateX }, { translateY }, { rotate: `${degrees}deg` }] }) as const;
 
-  if (motion === 'twinkle') return createOscillation(TWINKLE_KEYFRAMES, 1300 * slowness, phase);
+  if (motion === 'twinkle')
+    return createOscillation(TWINKLE_KEYFRAMES, 1300 * durationFactor, phase);
   // A banner's particles stay in place, or they would cross its text.
   if (motion === 'float' || variant === 'banner') {
     const from = { opacity: 0.5, ...createPose(-sway / 4, 6 * scale, 0) };
     const to = { opacity: 1, ...createPose(sway / 4, -8 * scale, 25) };
-    return createOscillation({ from, to }, 3200 * slowness, phase);
+    return createOscillation({ from, to }, 3200 * durationFactor, phase);
   }
   const [top, bottom] = [-y - 40 * scale, height - y];
   const getOffset = (fraction: number): number => top + (bottom - top) * fraction;
@@ -92,7 +93,7 @@ function createParticleAnimation(
       '66%': createPose(-sway / 2, getOffset(0.66), 180),
       '100%': createPose(sway, bottom, 270),
     };
-    return createLoop(keyframes, 13_000 * slowness, y / height);
+    return createLoop(keyframes, 13_000 * durationFactor, y / height);
   }
   const keyframes = {
     '0%': { opacity: 1, ...createPose(0, bottom, 0) },
@@ -100,7 +101,7 @@ function createParticleAnimation(
     '70%': { opacity: 0.7, ...createPose(-sway / 2, getOffset(0.4), 0) },
     '100%': { opacity: 0, ...createPose(sway, getOffset(0.2), 0) },
   };
-  return createLoop(keyframes, 5500 * slowness, phase);
+  return createLoop(keyframes, 5500 * durationFactor, phase);
 }
 
 /** Maps `fraction` from the range 0 to 1 into the outer fifths of that range. */

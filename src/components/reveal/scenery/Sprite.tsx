@@ -7,6 +7,7 @@ import type { Frame } from './layers';
 
 /** True: each sprite is a view of its own. False: all sprites are groups of one parent `Svg`. */
 export const IsAnimatedContext = createContext(false);
+export const PlayStateContext = createContext<'running' | 'paused'>('running');
 
 interface SpriteProps extends Frame {
   animation?: KeyframeAnimation;
@@ -17,8 +18,14 @@ interface SpriteProps extends Frame {
 /** A drawing that is rasterized once and then moved only by transform and opacity. */
 export function Sprite({ x, y, width, height, animation, children }: SpriteProps): ReactNode {
   if (!use(IsAnimatedContext)) return <G transform={`translate(${x} ${y})`}>{children}</G>;
+  const animationPlayState = use(PlayStateContext);
   return (
-    <Animated.View style={[{ position: 'absolute', left: x, top: y, width, height }, animation]}>
+    <Animated.View
+      style={[
+        { position: 'absolute', left: x, top: y, width, height },
+        animation && { ...animation, animationPlayState },
+      ]}
+    >
       <Svg width={width} height={height}>
         {children}
       </Svg>
