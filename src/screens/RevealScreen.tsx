@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { UnavailableScreen } from '@/components/app/UnavailableScreen';
 import { GroupGate } from '@/components/group/GroupGate';
 import { Reveal } from '@/components/reveal/Reveal';
 import type { ScreenProps } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
-import { EmptyState, IconIllustration } from '@/ui/EmptyState';
-import { Screen, ScreenHeader, ScreenScroll } from '@/ui/Screen';
 
 export function RevealScreen({ navigation, route }: ScreenProps<'Reveal'>): ReactElement {
   const { groupId, participantId } = route.params;
@@ -20,18 +18,15 @@ export function RevealScreen({ navigation, route }: ScreenProps<'Reveal'>): Reac
           );
         }
         return (
-          <Screen
-            header={<ScreenHeader title={group.name} />}
-            footer={<Button label="Back to the group" onPress={() => navigation.goBack()} />}
-          >
-            <ScreenScroll>
-              <EmptyState
-                illustration={<IconIllustration icon="lock-closed-outline" tone="warning" />}
-                title="Your name was released"
-                message="This gift no longer belongs to this phone. Pick your name again to open it."
-              />
-            </ScreenScroll>
-          </Screen>
+          <UnavailableScreen
+            headerTitle={group.name}
+            icon="lock-closed-outline"
+            tone="warning"
+            title="Your name was released"
+            message="This gift no longer belongs to this phone. Pick your name again to open it."
+            exitLabel="Back to the group"
+            onExit={navigation.goBack}
+          />
         );
       }}
     </GroupGate>

@@ -18,7 +18,7 @@ const PING_TIMEOUT: Duration = Duration::from_secs(1);
 
 pub struct ManagedConnection {
     connection: PgConnection,
-    /// `None` during an operation, and for good after one that failed or was cancelled.
+    /// `None` during an operation, and permanently after one that failed or was cancelled.
     idle_since: Option<Instant>,
 }
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ErrorState } from '@/components/app/ErrorState';
+import { UnavailableScreen } from '@/components/app/UnavailableScreen';
 import { useGroup } from '@/hooks/useGroups';
 import type { Group } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
-import { EmptyState, IconIllustration } from '@/ui/EmptyState';
 import { Screen, ScreenHeader, ScreenScroll } from '@/ui/Screen';
 import { RowsSkeleton } from '@/ui/Skeleton';
 
@@ -22,18 +21,14 @@ export function GroupGate({ groupId, children }: GroupGateProps): ReactElement {
 
   if (group === null) {
     return (
-      <Screen
-        header={<ScreenHeader title="Giftwink" />}
-        footer={<Button label="Back to my groups" onPress={() => navigation.popToTop()} />}
-      >
-        <ScreenScroll>
-          <EmptyState
-            illustration={<IconIllustration icon="gift-outline" />}
-            title="This group is gone"
-            message="It has ended or was deleted, along with its photos and wishes."
-          />
-        </ScreenScroll>
-      </Screen>
+      <UnavailableScreen
+        headerTitle="Giftwink"
+        icon="gift-outline"
+        title="This group is gone"
+        message="It has ended or was deleted, along with its photos and wishes."
+        exitLabel="Back to my groups"
+        onExit={navigation.popToTop}
+      />
     );
   }
   return (

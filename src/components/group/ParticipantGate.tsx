@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { UnavailableScreen } from '@/components/app/UnavailableScreen';
 import { findParticipant } from '@/lib/domain/groupSummary';
 import type { Group, Participant } from '@/lib/domain/types';
 import { useAppNavigation } from '@/navigation/routes';
-import { Button } from '@/ui/Button';
-import { EmptyState, IconIllustration } from '@/ui/EmptyState';
-import { Screen, ScreenHeader, ScreenScroll } from '@/ui/Screen';
 
 import { GroupGate } from './GroupGate';
 
@@ -30,18 +28,14 @@ export function ParticipantGate({
           return children(group, participant);
         }
         return (
-          <Screen
-            header={<ScreenHeader title={group.name} />}
-            footer={<Button label="Back to the group" onPress={() => navigation.goBack()} />}
-          >
-            <ScreenScroll>
-              <EmptyState
-                illustration={<IconIllustration icon="person-outline" />}
-                title="This name isn’t available"
-                message="It was released or removed from the group."
-              />
-            </ScreenScroll>
-          </Screen>
+          <UnavailableScreen
+            headerTitle={group.name}
+            icon="person-outline"
+            title="This name isn’t available"
+            message="It was released or removed from the group."
+            exitLabel="Back to the group"
+            onExit={navigation.goBack}
+          />
         );
       }}
     </GroupGate>

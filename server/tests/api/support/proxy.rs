@@ -8,7 +8,7 @@ pub enum ProxyMode {
     Forward,
     /// Closes every connection, like a PostgreSQL server that stopped.
     Disconnect,
-    /// Leaves every connection open and silent for good, like a network that drops packets.
+    /// Leaves every connection open and silent permanently, like a network that drops packets.
     Stall,
 }
 
