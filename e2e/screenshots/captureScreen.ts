@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { PALETTES } from '@/ui/tokens';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 /** The last device is the default one, so that the page is left as it was. */
@@ -14,8 +16,11 @@ const MIN_TARGET_SIZE = 44;
 
 async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
   await page.emulateMedia({ colorScheme });
-  // The media query's listeners run with the next frame.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await expect(
+    page
+      .locator(`#root [style*="--color-background: ${PALETTES[colorScheme].background}"]`)
+      .first(),
+  ).toBeAttached();
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
@@ -86,6 +91,8 @@ export async function captureScreen(page: Page, name: string) {
   for (const { width, height, insets } of DEVICES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    // A render that reads the color scheme just as it changes makes Chromium drop the event.
+    await page.waitForTimeout(SETTLE_DURATION_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${width}.png` });

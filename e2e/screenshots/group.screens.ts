@@ -105,6 +105,7 @@ test('wish list after the exchange date', async ({ page }) => {
   await seedGroup(page, {
     names: SIX_NAMES,
     daysUntilExchange: 0,
+    isDrawn: true,
     wishes: { Ana: ['Wool socks', 'Tea'] },
   });
   await page.evaluate(() => giftwinkDev.controls.setState({ clockOffsetMs: 86_400_000 }));

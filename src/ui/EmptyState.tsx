@@ -6,6 +6,7 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { type Tone, TONES } from './tokens';
+import { useIsCompact } from './useIsCompact';
 
 interface IconIllustrationProps {
   icon: IconName;
@@ -16,14 +17,15 @@ interface IconIllustrationProps {
 export function IconIllustration({ icon, tone = 'accent' }: IconIllustrationProps): ReactElement {
   const { foreground, tint } = TONES[tone];
   const backgroundColor = usePalette()[tint];
+  const size = useIsCompact() ? 104 : 144;
   return (
-    <View className="h-36 w-36 items-center justify-center">
+    <View className="items-center justify-center" style={{ width: size, height: size }}>
       <View className="absolute inset-0 rounded-pill opacity-50" style={{ backgroundColor }} />
-      <IconCircle icon={icon} tone={tone} size={108} />
-      <View className="absolute right-1 top-2 opacity-70">
+      <IconCircle icon={icon} tone={tone} size={size * 0.75} />
+      <View className="absolute right-0 top-0 opacity-70">
         <Icon name="sparkles" size={22} color={foreground} />
       </View>
-      <View className="absolute bottom-5 left-2 opacity-50">
+      <View className="absolute bottom-3 left-1 opacity-50">
         <Icon name="star" size={12} color={foreground} />
       </View>
     </View>
