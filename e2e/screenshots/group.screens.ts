@@ -1,3 +1,4 @@
+import { FAMILIES } from '../support/draw';
 import { test } from '../support/fixtures';
 import { seedGroup, SIX_NAMES } from '../support/groups';
 import { getField, openApp, openGroup, tapButton, tapSheetButton } from '../support/phone';
@@ -60,6 +61,13 @@ test('group before the draw', async ({ page }) => {
   await getField(page, 'Add a name').fill('ANA');
   await page.keyboard.press('Enter');
   await captureScreen(page, 'group-duplicate-name');
+});
+
+test('large group before the draw', async ({ page }) => {
+  await seedGroup(page, { revealStyle: 'fireside', names: FAMILIES.flat().slice(0, 60) });
+  await openGroup(page, 'Cousins');
+  await getField(page, 'Add a name').fill('Zoe\n');
+  await captureScreen(page, 'group-large');
 });
 
 test('drawn group with the longest names', async ({ page }) => {

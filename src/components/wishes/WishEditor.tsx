@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsDeliveryDelayed } from '@/hooks/useIsDeliveryDelayed';
 import { useWishAutosave } from '@/hooks/useWishList';
 import { LIMITS } from '@/lib/domain/limits';
@@ -51,6 +52,7 @@ export function WishEditor({ groupId, participantId, wishList }: WishEditorProps
     storedItems: wishList.items,
     onItemsMerged: appendRows,
   });
+  useDiscardGuard(autosave.status === 'failed');
   const isDelayed = useIsDeliveryDelayed(wishList.delivery);
   const wishCount = results.filter((result) => result?.error === null).length;
 
