@@ -38,7 +38,9 @@ test('a family of 15 in three households draws and reveals on one phone', async 
   for (const household of households) {
     await tapButton(page, 'Keep people apart');
     await selectNames(page, household);
-    await tapButton(page, /^Keep .*apart$/);
+    await tapButton(page, 'Keep apart');
+    // The picker closes itself after the write. Until then, Back would only close the picker.
+    await expect(getButton(page, 'Keep people apart')).toBeVisible();
   }
   await tapButton(page, 'Back');
   await confirmDraw(page);
