@@ -7,6 +7,7 @@ import type { Group, Match } from '@/lib/domain/types';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { showToast } from '@/ui/toast';
 
+import { queryKeys } from './queryKeys';
 import { useRepositories, useServices } from './useServices';
 
 export type OpenMethod = 'hold' | 'accessibilityAction';
@@ -42,7 +43,7 @@ export function useReveal(group: Group, giverId: string): Reveal {
     error,
     refetch,
   } = useQuery({
-    queryKey: ['match', group.id, giverId, group.drawId],
+    queryKey: queryKeys.match(group.id, giverId, group.drawId),
     queryFn: () => groups.getMatch(group.id, giverId),
   });
   const shownMatch = (openMethod && match) ?? null;

@@ -6,6 +6,7 @@ import { askIdentity } from '@/components/reveal/confirmIdentity';
 import { NameTile } from '@/components/reveal/NameTile';
 import { EveryoneHasSeen, SeenProgress } from '@/components/reveal/PassThePhoneSummary';
 import { useReviewPrompt } from '@/hooks/useReviewPrompt';
+import { countSeen } from '@/lib/domain/groupSummary';
 import { filterByName } from '@/lib/domain/text';
 import type { Group, Participant } from '@/lib/domain/types';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
@@ -25,7 +26,7 @@ function PassThePhone({ group }: { group: Group }): ReactElement {
   const [query, setQuery] = useState('');
   const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   const { id: groupId, participants } = group;
-  const seenCount = participants.filter(({ seen }) => seen).length;
+  const seenCount = countSeen(group);
   const isFinished = seenCount === participants.length;
   useReviewPrompt(isFinished);
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { UnavailableScreen } from '@/components/app/UnavailableScreen';
 import { GroupGate } from '@/components/group/GroupGate';
 import { Reveal } from '@/components/reveal/Reveal';
+import { findParticipant } from '@/lib/domain/groupSummary';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function RevealScreen({ navigation, route }: ScreenProps<'Reveal'>): ReactElement {
@@ -10,7 +11,7 @@ export function RevealScreen({ navigation, route }: ScreenProps<'Reveal'>): Reac
   return (
     <GroupGate groupId={groupId}>
       {(group) => {
-        const giver = group.participants.find(({ id }) => id === participantId);
+        const giver = findParticipant(group, participantId);
         if (giver && (group.mode === 'single' || group.viewer.participantId === giver.id)) {
           // A redraw changes the key, which discards the open card and wraps a new gift.
           return (

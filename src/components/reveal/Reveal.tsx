@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState } from '@/components/app/ErrorState';
+import { LightStatusBar } from '@/components/app/LightStatusBar';
 import { useReveal } from '@/hooks/useReveal';
 import type { Group, Participant } from '@/lib/domain/types';
 import { IconButton } from '@/ui/IconButton';
@@ -30,7 +29,6 @@ interface RevealProps {
 /** One giver's reveal of the group's current draw: the gift, the card, then the cover. */
 export function Reveal({ group, giver, onClose }: RevealProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const reveal = useReveal(group, giver.id);
   const { shownMatch, hideCount } = reveal;
@@ -52,7 +50,7 @@ export function Reveal({ group, giver, onClose }: RevealProps): ReactNode {
   }
   return (
     <View className="flex-1 overflow-hidden" style={{ backgroundColor: style.gradient[0] }}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <Scenery styleId={group.revealStyle} variant="screen" isAnimated />
       {isPhoneShared && hideCount > 0 ? (
         <RevealCover group={group} giverId={giver.id} onContinue={onClose} />

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryKeys } from '@/hooks/queryKeys';
 import { useServices } from '@/hooks/useServices';
 import type { PermissionStatus } from '@/lib/device/Services';
 import { getNotificationSync } from '@/lib/notifications/notificationSync';
@@ -14,7 +15,7 @@ export function useNotificationPermission(): NotificationPermission {
   const services = useServices();
   const { notifications } = services;
   const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
+    queryKey: queryKeys.notificationPermission(),
     queryFn: () => notifications.getPermission(),
   });
 

@@ -1,6 +1,7 @@
 import type { RandomSource } from '@/lib/device/Services';
 import { countDaysUntil, isWishListOpen } from '@/lib/domain/dates';
 import { AppError } from '@/lib/domain/errors';
+import { findParticipant } from '@/lib/domain/groupSummary';
 import { LIMITS, MIN_PARTICIPANT_COUNT } from '@/lib/domain/limits';
 import {
   groupNameSchema,
@@ -18,6 +19,7 @@ import type {
   Participant,
 } from '@/lib/domain/types';
 import { drawAssignments } from '@/lib/draw/drawAssignments';
+import { getUnclaimedParticipants } from '@/lib/draw/drawBlocker';
 import { createRandomIntGenerator } from '@/lib/draw/randomInt';
 
 interface Assignment {
@@ -63,7 +65,7 @@ export function requireGroup(group: Group | null | undefined, groupId: string): 
 }
 
 export function requireParticipant(group: Group, participantId: string): Participant {
-  const participant = group.participants.find(({ id }) => id === participantId);
+  const participant = findParticipant(group, participantId);
   if (participant) return participant;
   throw new AppError('participant_not_found', `No participant ${participantId} in ${group.id}`);
 }
@@ -141,7 +143,7 @@ export function computeAssignments(
   if (participants.length < MIN_PARTICIPANT_COUNT) {
     throw new AppError('too_few_participants', `${participants.length} participants`);
   }
-  if (group.mode === 'multi' && !allowUnclaimed && participants.some((p) => !p.isClaimed)) {
+  if (!allowUnclaimed && getUnclaimedParticipants(group).length > 0) {
     throw new AppError('unclaimed_participants', 'A name is unclaimed and allowUnclaimed is false');
   }
   const result = drawAssignments({
